@@ -1,0 +1,23 @@
+/** Text limits count characters (code points). firestore.rules enforces the same numbers. */
+export const LIMITS = {
+  name: 80,
+  caption: 200,
+  reason: 200,
+  address: 200,
+  description: 2_000,
+  message: 2_000,
+  note: 5_000,
+  questions: 200,
+  answer: 1_000,
+  quantity: 10_000,
+  providersPerHazard: 20,
+  capacity: 100_000,
+  hoursRows: 42,
+  capacityChanges: 100,
+  partySize: 12,
+  stayNights: 180,
+  earliestBirthYear: 1900,
+  photoEdge: 2_048,
+  photoBytes: 10_000_000,
+  photosAtOnce: 20,
+} as const;

@@ -1,0 +1,83 @@
+import { uniq } from 'es-toolkit';
+import { availability, firstFullNight } from '@/domain/capacity';
+import type { InventoryItem, Reservation } from '@/domain/records/shelter';
+import { isOpenState } from '@/domain/stays';
+import { toRecord } from '@/domain/wire';
+import { NO_SPACE, type Parsed } from './actions';
+import { close, isLapsed, itemOf, post, refuse, tonightAt } from './bookkeeping';
+import type { Ledger } from './ledger';
+
+/** Who is acting, and the id that makes the action safe to repeat. */
+export interface Act {
+  actionId: string;
+  userId: string;
+  canAssign: boolean;
+}
+
+export function admittingItem(ledger: Ledger, id: string): InventoryItem {
+  const item = itemOf(ledger, id);
+  if (item.confidential) refuse('confidential', 'This shelter takes referrals by phone only');
+  if (!item.reservable) refuse('not-reservable', `${item.name} is not taking reservations`);
+  return item;
+}
+
+export function requireUnits(ledger: Ledger, inventoryId: string, needed: number) {
+  const { free } = availability(itemOf(ledger, inventoryId), ledger.now, ledger.timezone);
+  if (free < needed) refuse('no-space', NO_SPACE, { free, needed });
+}
+
+export function requireNights(ledger: Ledger, item: InventoryItem, heldUntil: string, endDate: string) {
+  const fullNight = firstFullNight(item, { endDate: heldUntil }, endDate, ledger.now, ledger.timezone);
+  if (fullNight) refuse('no-space', NO_SPACE, { fullNight });
+}
+
+/** Refuses anyone with an open reservation. A lapsed stay is expired instead. */
+function requireUnplaced(ledger: Ledger, clientIds: string[]) {
+  const locks = clientIds.flatMap((id) => {
+    const client = ledger.get('clients', id);
+    if (!client || client.deleted) refuse('not-found', 'That client is not on record');
+    return ledger.get('openReservations', id) ?? [];
+  });
+  ledger.need(locks.flatMap((lock) => [`reservations/${lock.reservationId}`, `inventory/${lock.inventoryId}`]));
+  for (const { reservationId, inventoryId } of locks) {
+    const open = ledger.get('reservations', reservationId);
+    if (!open || !isOpenState(open.state)) continue;
+    if (!isLapsed(ledger, open)) {
+      const { clientId, state } = open;
+      const has = state === 'requested' ? 'Already has a request for' : 'Already has a place at';
+      refuse('already-open', `${has} ${itemOf(ledger, inventoryId).name}`, { reservationId, inventoryId, clientId, state });
+    }
+    close(ledger, [open], { state: 'expired' });
+  }
+}
+
+export const decidedBy = (ledger: Ledger, { userId }: Act) => ({ decidedBy: userId, decidedAt: +ledger.now });
+
+export const forTonight = (ledger: Ledger, item: InventoryItem) => {
+  const night = tonightAt(ledger, item);
+  return { inventoryId: item.id, startDate: night, endDate: night };
+};
+
+export function openReservation(ledger: Ledger, id: string, fields: Partial<Reservation>) {
+  const stamps = { environmentId: ledger.environment.id, createdAt: +ledger.now };
+  return post(ledger, null, toRecord('reservations', id, { ...fields, ...stamps }));
+}
+
+/** Assign or Request: one reservation for each person, all or none. Returns the first one's id. */
+export function place(ledger: Ledger, input: Parsed<'assignReservation'>, act: Act, state: 'confirmed' | 'requested') {
+  const clientIds = uniq([input.clientId, ...input.companionIds]);
+  const item = admittingItem(ledger, input.inventoryId);
+  requireUnplaced(ledger, clientIds);
+  if (state === 'confirmed') requireUnits(ledger, item.id, clientIds.length);
+
+  const idOf = (index: number) => (index === 0 ? act.actionId : `${act.actionId}-${index}`);
+  const shared = {
+    ...forTonight(ledger, item),
+    ...(state === 'confirmed' ? decidedBy(ledger, act) : { wasRequested: true }),
+    state,
+    requestedBy: act.userId,
+    partyIds: clientIds.length > 1 ? clientIds.map((_, index) => idOf(index)) : [],
+  };
+  clientIds.forEach((clientId, index) => openReservation(ledger, idOf(index), { ...shared, clientId }));
+  return idOf(0);
+}
