@@ -1,0 +1,1 @@
+export function chooseAdapter(name: string, importer: string, platform: string): string;
