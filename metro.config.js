@@ -14,6 +14,11 @@ if (process.env.ROOFWARD_ADAPTERS === 'dev') {
   config.resolver.blockList.push(inside('dev'));
 }
 
+// A module runs when it is first used, so launch pays only for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // The app's config is inlined into web bundles, and Metro's cache does not know that.
 config.cacheVersion = [require('./package.json').version, process.env.ROOFWARD_ADAPTERS].join();
 

@@ -11,6 +11,9 @@ export const TIMINGS = {
   longestRetry: 15_000,
   /** Changes gather this long before the replica is saved. */
   replicaSave: 400,
+  draftSave: 250,
+  toast: 4_000,
+  toastWithAction: 8_000,
   /** How long a sent contribution is still laid over its parent, while the server derives the same. */
   derivation: 30_000,
 };

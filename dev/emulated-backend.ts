@@ -9,7 +9,11 @@ import { PROJECT_ID, REGION } from './project';
 type Ports = Record<'auth' | 'firestore' | 'functions', number>;
 
 export function openEmulatedBackend(host: string, ports: Ports, persistence: Persistence, name?: string): Backend {
-  const backend = openBackend({ firebase: { projectId: PROJECT_ID, apiKey: 'emulated' }, region: REGION }, persistence, name);
+  const backend = openBackend(
+    { firebase: { projectId: PROJECT_ID, apiKey: 'emulated' }, region: REGION },
+    persistence,
+    name,
+  );
   connectAuthEmulator(backend.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFunctionsEmulator(backend.functions, host, ports.functions);
 

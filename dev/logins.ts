@@ -1,7 +1,7 @@
 /** For the emulators only. */
 export const PASSWORD = 'lantern-2027';
 
-const login = (id: string, displayName: string, environmentId: string, role: 'worker' | 'coordinator') => ({
+export const login = (id: string, displayName: string, environmentId: string, role: 'worker' | 'coordinator') => ({
   id,
   displayName,
   environmentId,

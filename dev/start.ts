@@ -18,7 +18,9 @@ const options = program
   .opts<{ lan?: boolean; dev?: boolean; app: boolean }>();
 
 function printWelcome() {
-  const lanAddress = Object.values(networkInterfaces()).flat().find((face) => face?.family === 'IPv4' && !face.internal);
+  const lanAddress = Object.values(networkInterfaces())
+    .flat()
+    .find((face) => face?.family === 'IPv4' && !face.internal);
   if (options.app) console.log(`\nRoofward is running at ${APP_URL}`);
   if (options.app && options.lan) console.log(`On a phone, open exp://${lanAddress?.address}:${PORTS.app} in Expo Go.`);
   console.log(`\nTest logins, all with the password ${PASSWORD}`);

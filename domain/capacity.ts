@@ -62,7 +62,12 @@ export interface Extension {
 }
 
 /** What Extend does now. The server decides with it, and screens preview with it. */
-export function planExtension(item: Stock & Pick<InventoryItem, 'hours'>, stay: Stay, now: Date, timezone: string): Extension {
+export function planExtension(
+  item: Stock & Pick<InventoryItem, 'hours'>,
+  stay: Stay,
+  now: Date,
+  timezone: string,
+): Extension {
   const target = extensionTarget(item.hours, now, timezone);
   if (freeOn(item, target) === 0 || firstFullNight(item, stay, target, now, timezone)) {
     return { outcome: 'no-space', endDate: stay.endDate };

@@ -57,7 +57,8 @@ function changeTo<K extends OwnedKind>(kind: K, id: string, input: object, baseR
   return { kind, recordId: id, fields, baseRev, activity };
 }
 
-export const creation = <K extends OwnedKind>(kind: K, id: string, fields: FieldsOf<K>) => changeTo(kind, id, fields, 0);
+export const creation = <K extends OwnedKind>(kind: K, id: string, fields: FieldsOf<K>) =>
+  changeTo(kind, id, fields, 0);
 
 /** `record` is the version that the user saw, so a rival edit since then becomes a conflict. */
 export function edit<K extends OwnedKind>(kind: K, record: Records[K], fields: Partial<FieldsOf<K>>): Change {

@@ -51,8 +51,7 @@ export function findOverlap(hours: HoursRow[]): [HoursRow, HoursRow] | null {
 }
 
 export type HoursState =
-  | { state: 'unknown' | 'always' | 'closed-today' | 'closed-now' }
-  | { state: 'open' | 'opens'; time: string };
+  { state: 'unknown' | 'always' | 'closed-today' | 'closed-now' } | { state: 'open' | 'opens'; time: string };
 
 export function hoursState(hours: Hours, now: Date, timezone: string): HoursState {
   if (!hours) return { state: 'unknown' };

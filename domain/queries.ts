@@ -48,5 +48,5 @@ export function answer<T extends { id: string }>({ where, newest }: Query, recor
   const matches = records.filter((record) => conditions.every(([field, value]) => (record as Fields)[field] === value));
   if (!newest) return matches;
   const valueOf = (record: T) => (record as Fields)[newest] as string | number;
-  return matches.sort((a, b) => (valueOf(a) === valueOf(b) ? a.id < b.id : valueOf(a) < valueOf(b)) ? 1 : -1);
+  return matches.sort((a, b) => ((valueOf(a) === valueOf(b) ? a.id < b.id : valueOf(a) < valueOf(b)) ? 1 : -1));
 }

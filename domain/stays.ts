@@ -31,7 +31,8 @@ export function extensionTarget(hours: Hours, now: Date, timezone: string): stri
 export const stateNow = ({ state, endDate }: Reservation, checkOut: string, now: Date, timezone: string) =>
   state === 'confirmed' && hasLapsed(endDate, checkOut, now, timezone) ? 'expired' : state;
 
-export const isStale = ({ state, createdAt }: Reservation, now: Date) => state === 'requested' && +now - createdAt >= DAY;
+export const isStale = ({ state, createdAt }: Reservation, now: Date) =>
+  state === 'requested' && +now - createdAt >= DAY;
 
 export const isOpenState = (state: ReservationState) => state === 'requested' || state === 'confirmed';
 

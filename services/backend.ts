@@ -1,7 +1,13 @@
 import { memoize } from 'es-toolkit';
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
-import { initializeFirestore, memoryEagerGarbageCollector, memoryLocalCache, setLogLevel, type Firestore } from 'firebase/firestore';
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+  setLogLevel,
+  type Firestore,
+} from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 

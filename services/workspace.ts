@@ -8,6 +8,7 @@ import { readEnvironment, readMembership, type Account } from './account/members
 import type { Backend } from './backend';
 import { openClock } from './clock';
 import { createConnection, type WatchNetwork } from './connection';
+import { openDrafts } from './drafts';
 import { Unreachable } from './failures';
 import { reachServer } from './server';
 import { createMirror, type Mirror } from './sync/mirror';
@@ -28,7 +29,10 @@ export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;
 
 /** Everything that exists while one user is signed in to one environment. */
 export async function openWorkspace(backend: Backend, device: Device, signedIn: Account, onBarred: () => void) {
-  const { environment, user: { id: userId } } = signedIn;
+  const {
+    environment,
+    user: { id: userId },
+  } = signedIn;
   const account = createStore(() => signedIn);
   const cache = within(device, `${CACHE}/${environment.id}/${userId}`);
   const unsent = within(device, `unsent/${environment.id}/${userId}`);
@@ -42,13 +46,24 @@ export async function openWorkspace(backend: Backend, device: Device, signedIn: 
   const server = reachServer(backend, environment, connection);
   const store = createTables();
   const replica = new Replica(store, cache.files);
-  const clock = await openClock(server, device.vault);
+  const [clock, drafts] = await Promise.all([openClock(server, device.vault), openDrafts(unsent.vault)]);
   const overlay = createOverlay(store, replica, { userId, environmentId: environment.id });
   const outbox = new Outbox(unsent.vault, store, overlay, clock.now);
   const parts = { server, connection, replica, store };
   const watcher = createWatcher(parts);
-  const mirrors = Object.fromEntries(MIRRORED.map((kind) => [kind, createMirror(kind, parts)])) as Record<MirroredKind, Mirror>;
-  const closers: (() => unknown)[] = [connection, clock, overlay, watcher, replica, ...Object.values(mirrors)].map((part) => () => part.close());
+  const mirrors = Object.fromEntries(MIRRORED.map((kind) => [kind, createMirror(kind, parts)])) as Record<
+    MirroredKind,
+    Mirror
+  >;
+  const closers: (() => unknown)[] = [
+    connection,
+    clock,
+    drafts,
+    overlay,
+    watcher,
+    replica,
+    ...Object.values(mirrors),
+  ].map((part) => () => part.close());
   const farewells: (() => Promise<unknown>)[] = [];
 
   function catchUp() {
@@ -69,6 +84,7 @@ export async function openWorkspace(backend: Backend, device: Device, signedIn: 
       gone.add(recordId);
       void outbox.discard(id);
     }
+    drafts.removeAbout(gone);
   });
 
   return {
@@ -78,6 +94,7 @@ export async function openWorkspace(backend: Backend, device: Device, signedIn: 
     account,
     clock,
     outbox,
+    drafts,
     mirrors,
     watch: watcher.watch,
     /** Storage for what can be fetched again. */
@@ -94,7 +111,8 @@ export async function openWorkspace(backend: Backend, device: Device, signedIn: 
         void disableNetwork(server.live).then(() => enableNetwork(server.live));
         catchUp();
       });
-      for (const query of [QUERIES.openRequests(), QUERIES.staysAskedBy(userId), QUERIES.latestAskedBy(userId)]) watcher.watch(query);
+      for (const query of [QUERIES.openRequests(), QUERIES.staysAskedBy(userId), QUERIES.latestAskedBy(userId)])
+        watcher.watch(query);
       // A new role, or being disabled, shows here first.
       closers.push(onSnapshot(doc(server.live, 'users', userId), connection.check, connection.check));
       mirrors.inventory.freshness.subscribe(noteCurrent);

@@ -25,7 +25,9 @@ export const vault: Vault = {
       return values.filter((value) => value !== null);
     }),
   set: (...pairs) =>
-    turn(async () => AsyncStorage.multiSet(await Promise.all(pairs.map(async ([key, value]) => [key, await pack(value)] as const)))),
+    turn(async () =>
+      AsyncStorage.multiSet(await Promise.all(pairs.map(async ([key, value]) => [key, await pack(value)] as const))),
+    ),
   remove: (key) => turn(() => AsyncStorage.removeItem(key)),
   clear: (prefix) =>
     turn(async () => {

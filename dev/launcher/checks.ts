@@ -11,7 +11,9 @@ export const isBusy = (port: number) =>
 export async function requireFreePorts(ports: Record<string, number>) {
   for (const [name, port] of Object.entries(ports)) {
     if (!(await isBusy(port))) continue;
-    throw new Error(`Port ${port} (${name}) is in use. Stop what is using it, or set ROOFWARD_PORT_OFFSET=10 to move every port.`);
+    throw new Error(
+      `Port ${port} (${name}) is in use. Stop what is using it, or set ROOFWARD_PORT_OFFSET=10 to move every port.`,
+    );
   }
 }
 

@@ -42,7 +42,8 @@ export async function startEmulators(folder: string, only: string, host: string)
 
 /** Sample data comes with its derived fields, and must send no pushes or notices. */
 export async function withoutTriggers(work: () => Promise<unknown>) {
-  const turn = (state: string) => fetch(`http://${LOOPBACK}:${PORTS.hub}/functions/${state}BackgroundTriggers`, { method: 'PUT' });
+  const turn = (state: string) =>
+    fetch(`http://${LOOPBACK}:${PORTS.hub}/functions/${state}BackgroundTriggers`, { method: 'PUT' });
   await turn('disable');
   await work().finally(() => turn('enable'));
 }

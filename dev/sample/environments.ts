@@ -17,3 +17,6 @@ export const sampleEnvironment = (id: string, name: string, level: Environment['
 export const RIVER_COUNTY = sampleEnvironment('river-county', 'River County');
 export const STATE = sampleEnvironment('state', 'State', 'state');
 export const ENVIRONMENTS = [RIVER_COUNTY, STATE];
+
+/** The functions watch this one too, but it is listed only while a test uses it. */
+export const TEST_REGION = sampleEnvironment('test-region', 'Test Region');

@@ -18,6 +18,8 @@ export async function loadSampleData() {
   await Promise.all([
     ...ENVIRONMENTS.map(storeEnvironment),
     ...Object.values(LOGINS).map(storeLogin),
-    ...[county, bareRegion(STATE, STATE_SHELTERS)].map(({ environment, documents }) => storeDocuments(environment.id, documents)),
+    ...[county, bareRegion(STATE, STATE_SHELTERS)].map(({ environment, documents }) =>
+      storeDocuments(environment.id, documents),
+    ),
   ]);
 }

@@ -18,7 +18,9 @@ export class MemoryRegion {
   get = <K extends Kind>(kind: K, id: string) => this.documents.get(`${kind}/${id}`) as Records[K];
 
   all = <K extends Kind>(kind: K) =>
-    [...this.documents].flatMap(([path, record]) => (record && path.startsWith(`${kind}/`) ? (record as Records[K]) : []));
+    [...this.documents].flatMap(([path, record]) =>
+      record && path.startsWith(`${kind}/`) ? (record as Records[K]) : [],
+    );
 
   put<K extends Kind>(kind: K, id: string, fields: Partial<Records[K]>) {
     this.documents.set(`${kind}/${id}`, toRecord(kind, id, { ...this.get(kind, id), ...fields }));
@@ -37,7 +39,7 @@ export class MemoryRegion {
   }
 
   commit<T>(now: Date, decision: (ledger: Ledger) => T): T {
-    for (const found = new Map<Search, string[]>(); ; ) {
+    for (const found = new Map<Search, string[]>(); ;) {
       const ledger = new Ledger(this.environment, now, this.documents, found);
       try {
         const result = decision(ledger);
@@ -47,15 +49,28 @@ export class MemoryRegion {
         if (!(error instanceof Unread)) throw error;
         for (const path of error.paths) this.documents.set(path, null);
         for (const search of error.searches) {
-          const hits = this.all('reservations').filter(({ state, inventoryId }) => ['any', state].some((which) => search === `${which}/${inventoryId}`));
-          found.set(search, hits.map(({ id }) => id));
+          const hits = this.all('reservations').filter(({ state, inventoryId }) =>
+            ['any', state].some((which) => search === `${which}/${inventoryId}`),
+          );
+          found.set(
+            search,
+            hits.map(({ id }) => id),
+          );
         }
       }
     }
   }
 
-  act<N extends ActionName>(user: Pick<User, 'id' | 'canAssign'>, now: Date, action: N, input: ActionInput<N>, actionId: string = randomUUID()) {
+  act<N extends ActionName>(
+    user: Pick<User, 'id' | 'canAssign'>,
+    now: Date,
+    action: N,
+    input: ActionInput<N>,
+    actionId: string = randomUUID(),
+  ) {
     const parsed = ACTIONS[action].parse(input) as Parsed<N>;
-    return this.commit(now, (ledger) => decide(ledger, action, parsed, { actionId, userId: user.id, canAssign: user.canAssign }));
+    return this.commit(now, (ledger) =>
+      decide(ledger, action, parsed, { actionId, userId: user.id, canAssign: user.canAssign }),
+    );
   }
 }

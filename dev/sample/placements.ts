@@ -24,7 +24,10 @@ const REQUESTS = [
 ];
 
 function addHistory(region: MemoryRegion, ago: (time: number) => Date) {
-  const { reservationId = '' } = region.act(worker, ago(19 * DAY), 'requestReservation', { clientId: 'rosa', inventoryId: 'canal-respite' });
+  const { reservationId = '' } = region.act(worker, ago(19 * DAY), 'requestReservation', {
+    clientId: 'rosa',
+    inventoryId: 'canal-respite',
+  });
   region.act(coordinator, ago(19 * DAY - HOUR), 'declineReservation', { reservationId, reason: 'No pets tonight' });
   for (const clientId of ['rosa', 'walter', 'marcus']) {
     const stay = region.act(coordinator, ago(10 * DAY), 'assignReservation', { clientId, inventoryId: 'harbor-house' });
@@ -42,7 +45,10 @@ export function addPlacements(region: MemoryRegion, now: number) {
   for (const [inventoryId, names] of Object.entries(TONIGHT)) {
     for (const [index, clientId] of names.split(' ').entries()) {
       const by = index % 4 === 0 ? worker : colleague;
-      const { reservationId = '' } = region.act(by, ago((minutes += 2) * MINUTE), 'requestReservation', { clientId, inventoryId });
+      const { reservationId = '' } = region.act(by, ago((minutes += 2) * MINUTE), 'requestReservation', {
+        clientId,
+        inventoryId,
+      });
       const { endDate = '' } = region.act(coordinator, ago(0), 'approveReservation', { reservationId });
       if (index % 3 === 0) continue;
       region.act(coordinator, ago(0), 'setLastNight', { reservationId, endDate: addDays(endDate, index % 5) });
@@ -53,7 +59,8 @@ export function addPlacements(region: MemoryRegion, now: number) {
 
   // Past nights are drawn, not replayed: fuller towards the weekend.
   for (const { id, capacity, occupancy } of region.all('inventory')) {
-    const filled = (night: string) => Math.round(capacity * (0.6 + weekdayOf(night) * 0.05 + (Number(night.slice(-1)) % 3) * 0.05));
+    const filled = (night: string) =>
+      Math.round(capacity * (0.6 + weekdayOf(night) * 0.05 + (Number(night.slice(-1)) % 3) * 0.05));
     region.put('inventory', id, { occupancy: mapValues(occupancy, (_, night) => filled(night)) });
   }
 }

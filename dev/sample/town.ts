@@ -25,7 +25,12 @@ export const RIVER = { name: 'Millrace River', outline: [...bank(1), ...bank(-1)
 
 const park = (name: string, west: number, south: number, width: number, height: number) => ({
   name,
-  outline: [[0, 0], [width, 0], [width, height], [0, height]].map(([x = 0, y = 0]) => spot((west + x) * BLOCK, (south + y) * BLOCK)),
+  outline: [
+    [0, 0],
+    [width, 0],
+    [width, height],
+    [0, height],
+  ].map(([x = 0, y = 0]) => spot((west + x) * BLOCK, (south + y) * BLOCK)),
 });
 
 export const PARKS = [
@@ -57,7 +62,11 @@ function streets(names: string[], suffix: string, corner: (along: number, across
     const dry = corners.filter((point) => !isInRiver(...point));
     const sides = [1, -1].map((side) => dry.filter(([east, north]) => side * (north - riverAt(east)) > 0));
     const stretches = (main ? [corners] : sides).filter(({ length }) => length > 1);
-    return stretches.map((stretch) => ({ name: `${name} ${suffix}`, main, points: stretch.map((point) => spot(...point)) }));
+    return stretches.map((stretch) => ({
+      name: `${name} ${suffix}`,
+      main,
+      points: stretch.map((point) => spot(...point)),
+    }));
   });
 }
 

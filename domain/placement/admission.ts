@@ -45,7 +45,12 @@ function requireUnplaced(ledger: Ledger, clientIds: string[]) {
     if (!isLapsed(ledger, open)) {
       const { clientId, state } = open;
       const has = state === 'requested' ? 'Already has a request for' : 'Already has a place at';
-      refuse('already-open', `${has} ${itemOf(ledger, inventoryId).name}`, { reservationId, inventoryId, clientId, state });
+      refuse('already-open', `${has} ${itemOf(ledger, inventoryId).name}`, {
+        reservationId,
+        inventoryId,
+        clientId,
+        state,
+      });
     }
     close(ledger, [open], { state: 'expired' });
   }

@@ -45,7 +45,11 @@ export function saveItem(ledger: Ledger, id: string, given: Partial<InventoryFie
   const item = ledger.get('inventory', id) ?? newItem(id, fields);
   const { minAge, maxAge, confidential } = { ...item, ...fields };
   if (minAge !== null && maxAge !== null && minAge > maxAge) refuse('invalid', 'The youngest age is above the oldest');
-  return changeItem(ledger, item, { ...fields, ...(confidential && { address: null, position: null }), rev: item.rev + 1 });
+  return changeItem(ledger, item, {
+    ...fields,
+    ...(confidential && { address: null, position: null }),
+    rev: item.rev + 1,
+  });
 }
 
 export const INVENTORY_RULES: Rules<'saveInventory' | 'addCapacityChange' | 'removeCapacityChange'> = {

@@ -3,7 +3,16 @@ import { LIMITS } from '@/domain/limits';
 import { daysBetween, laterOf } from '@/domain/local-time';
 import type { Reservation } from '@/domain/records/shelter';
 import { NO_SPACE, type ActionName, type Parsed } from './actions';
-import { admittingItem, decidedBy, forTonight, openReservation, place, requireNights, requireUnits, type Act } from './admission';
+import {
+  admittingItem,
+  decidedBy,
+  forTonight,
+  openReservation,
+  place,
+  requireNights,
+  requireUnits,
+  type Act,
+} from './admission';
 import { amend, close, isLapsed, itemOf, refuse, reservationOf, tonightAt } from './bookkeeping';
 import type { Ledger } from './ledger';
 
@@ -117,7 +126,8 @@ export const RESERVATION_RULES: Rules<Exclude<ActionName, 'saveInventory' | `${s
     const item = itemOf(ledger, stay.inventoryId);
     const nights = daysBetween(laterOf(tonightAt(ledger, item), stay.startDate), endDate) + 1;
     if (nights < 1) refuse('invalid', 'That night has passed. Choose tonight or later');
-    if (nights > LIMITS.stayNights) refuse('invalid', `A bed can be held for at most ${LIMITS.stayNights} nights ahead`);
+    if (nights > LIMITS.stayNights)
+      refuse('invalid', `A bed can be held for at most ${LIMITS.stayNights} nights ahead`);
     requireNights(ledger, item, stay.endDate, endDate);
     amend(ledger, stay, { endDate });
     return { verb: 'set last night', reservationId };

@@ -21,5 +21,8 @@ export const applyContribution = (db: Firestore, kind: Kind, id: string) =>
   });
 
 export const derive = Object.fromEntries(
-  CONTRIBUTION_KINDS.map((kind) => [kind, onWritten(`${kind}/{id}`, ({ db, after }) => applyContribution(db, kind, after.id))]),
+  CONTRIBUTION_KINDS.map((kind) => [
+    kind,
+    onWritten(`${kind}/{id}`, ({ db, after }) => applyContribution(db, kind, after.id)),
+  ]),
 );

@@ -12,7 +12,11 @@ export interface Account {
 }
 
 /** `barred` is a member who was disabled or signed out by an operator; `stranger` was never one. */
-export async function readMembership(backend: Backend, { apiBase }: Environment, id: string): Promise<User | 'barred' | 'stranger'> {
+export async function readMembership(
+  backend: Backend,
+  { apiBase }: Environment,
+  id: string,
+): Promise<User | 'barred' | 'stranger'> {
   try {
     const data = (await getDoc(doc(backend.direct(apiBase), 'users', id))).data();
     return data ? { ...fromWire<User>(data), id } : 'stranger';

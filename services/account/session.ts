@@ -33,7 +33,13 @@ export type Session = ReturnType<typeof createSession>;
 /** Who is signed in on this device, from launch to log out. */
 export function createSession(backend: Backend, device: Device) {
   const { vault } = device;
-  const state = createStore<SessionState>(() => ({ starting: true, workspace: null, barred: false, environments: null, chosenId: null }));
+  const state = createStore<SessionState>(() => ({
+    starting: true,
+    workspace: null,
+    barred: false,
+    environments: null,
+    chosenId: null,
+  }));
   const inTurn = inOrder();
 
   async function enter(account: Account) {
@@ -51,7 +57,11 @@ export function createSession(backend: Backend, device: Device) {
       await workspace.close();
       await vault.remove(ACCOUNT);
       state.setState({ workspace: null, barred });
-      await Promise.all([within(device, CACHE).wipe(), discardUnsent && workspace.unsent.wipe(), signOut(backend.auth)]);
+      await Promise.all([
+        within(device, CACHE).wipe(),
+        discardUnsent && workspace.unsent.wipe(),
+        signOut(backend.auth),
+      ]);
     });
 
   function remember(changes: Partial<Choices>) {

@@ -16,6 +16,7 @@ const MESSAGES: Record<string, string> = {
   'auth/wrong-password': WRONG,
   'auth/user-not-found': WRONG,
   'auth/invalid-email': 'Check the email address',
+  'auth/missing-email': 'Enter your email',
   'auth/user-disabled': DISABLED,
   'auth/too-many-requests': 'Too many tries. Wait a few minutes, or reset your password.',
   'auth/network-request-failed': WORDING.connectToSignIn,
@@ -39,12 +40,20 @@ export async function listEnvironments(backend: Backend): Promise<Environment[]>
   return environments.sort((a, b) => a.name.localeCompare(b.name));
 }
 
-export async function authenticate(backend: Backend, environment: Environment, email: string, password: string): Promise<Account> {
-  const { user: { uid } } = await ask(signInWithEmailAndPassword(backend.auth, tidy(email), password));
+export async function authenticate(
+  backend: Backend,
+  environment: Environment,
+  email: string,
+  password: string,
+): Promise<Account> {
+  const {
+    user: { uid },
+  } = await ask(signInWithEmailAndPassword(backend.auth, tidy(email), password));
   try {
     const user = await ask(readMembership(backend, environment, uid));
     if (user === 'barred') throw new Refusal('not-member', DISABLED);
-    if (user === 'stranger') throw new Refusal('not-member', `This account is not in ${environment.name}. Check the environment.`);
+    if (user === 'stranger')
+      throw new Refusal('not-member', `This account is not in ${environment.name}. Check the environment.`);
     return { email: tidy(email), user, environment };
   } catch (error) {
     await signOut(backend.auth);

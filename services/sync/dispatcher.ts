@@ -10,7 +10,11 @@ import type { Workspace } from '@/services/workspace';
 import type { Courier } from './courier';
 import { recordCourier } from './record-courier';
 
-const COURIERS: Partial<Record<Kind, Courier>> = { photos: photoCourier, messages: messageCourier, chatFollows: followCourier };
+const COURIERS: Partial<Record<Kind, Courier>> = {
+  photos: photoCourier,
+  messages: messageCourier,
+  chatFollows: followCourier,
+};
 const courierOf = ({ kind }: Entry) => COURIERS[kind] ?? recordCourier;
 
 /** The oldest entry in a lane that waits for nothing: no earlier change to its record, and no unsent parent. */
@@ -50,7 +54,10 @@ export function startDispatcher(workspace: Workspace) {
         failures.set(entry.id, count);
         return delay(backoff(count - 1), resting).catch(noop);
       }
-      await outbox.markRefused(entry.id, isRefused ? error : new Refusal('gave-up', 'This could not be sent after several tries.'));
+      await outbox.markRefused(
+        entry.id,
+        isRefused ? error : new Refusal('gave-up', 'This could not be sent after several tries.'),
+      );
     }
     failures.delete(entry.id);
   }

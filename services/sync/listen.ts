@@ -17,18 +17,24 @@ export function listen(kind: Kind, query: () => Query, { onRecords, onFreshness 
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   const start = (): (() => void) =>
-    onSnapshot(query(), { includeMetadataChanges: true }, {
-      next(snapshot) {
-        const changed = snapshot.docChanges().flatMap(({ type, doc }) => (type === 'removed' ? [] : readRecord(kind, doc)));
-        onRecords(changed, snapshot);
-        if (!snapshot.metadata.fromCache) failures = 0;
-        onFreshness(snapshot.metadata.fromCache ? 'loading' : 'live');
+    onSnapshot(
+      query(),
+      { includeMetadataChanges: true },
+      {
+        next(snapshot) {
+          const changed = snapshot
+            .docChanges()
+            .flatMap(({ type, doc }) => (type === 'removed' ? [] : readRecord(kind, doc)));
+          onRecords(changed, snapshot);
+          if (!snapshot.metadata.fromCache) failures = 0;
+          onFreshness(snapshot.metadata.fromCache ? 'loading' : 'live');
+        },
+        error() {
+          onFreshness('failed');
+          retry = setTimeout(() => (stop = start()), backoff(++failures));
+        },
       },
-      error() {
-        onFreshness('failed');
-        retry = setTimeout(() => (stop = start()), backoff(++failures));
-      },
-    });
+    );
   let stop = start();
 
   return () => {

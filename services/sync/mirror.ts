@@ -41,7 +41,10 @@ export function createMirror(kind: MirroredKind, { server, connection, replica, 
     const records = docs.map((doc) => readRecord(kind, doc));
     // The listener may have brought a later version while this page was on its way.
     const { saved } = tableOf(store, kind);
-    replica.receive(kind, records.filter(({ id, updatedAt }) => updatedAt > (saved.get(id)?.updatedAt ?? -1)));
+    replica.receive(
+      kind,
+      records.filter(({ id, updatedAt }) => updatedAt > (saved.get(id)?.updatedAt ?? -1)),
+    );
 
     const last = docs[size - 1];
     const time: lite.Timestamp | undefined = last?.get('updatedAt');
@@ -72,7 +75,7 @@ export function createMirror(kind: MirroredKind, { server, connection, replica, 
       await replica.loaded;
       if (!replica.progressOf(kind)) await fetchPage(PAGE.first);
       if (!closed) stopListening ??= followChanges();
-      for (let size = PAGE.first; !closed && replica.progressOf(kind)?.backfill; ) {
+      for (let size = PAGE.first; !closed && replica.progressOf(kind)?.backfill;) {
         const asked = Date.now();
         await fetchPage(size);
         if (Date.now() - asked < TIMINGS.slowRequest) size = Math.min(PAGE.largest, size * 4);

@@ -40,7 +40,10 @@ export class Outbox {
     const ids = new Set(changed.map(({ id }) => id));
     for (const entry of changed) this.overlay.show(entry);
     const entries = [...this.all().filter(({ id }) => !ids.has(id)), ...changed];
-    this.entries.setState(entries.sort((a, b) => a.order - b.order), true);
+    this.entries.setState(
+      entries.sort((a, b) => a.order - b.order),
+      true,
+    );
   }
 
   private async keep(entries: Entry[]) {
@@ -49,7 +52,9 @@ export class Outbox {
       await this.vault.set(...entries.map((entry): [string, Entry] => [FOLDER + entry.id, entry]));
     } catch (cause) {
       // Part of a failed save must not come back at the next launch.
-      await Promise.allSettled(entries.filter(({ id }) => !this.find(id)).map(({ id }) => this.vault.remove(FOLDER + id)));
+      await Promise.allSettled(
+        entries.filter(({ id }) => !this.find(id)).map(({ id }) => this.vault.remove(FOLDER + id)),
+      );
       throw new Refusal('storage-full', WORDING.storageFull, { cause });
     }
     this.show(entries);
@@ -58,13 +63,18 @@ export class Outbox {
   private async drop(entry: Entry) {
     await this.vault.remove(FOLDER + entry.id);
     this.overlay.hide(entry);
-    this.entries.setState(this.all().filter(({ id }) => id !== entry.id), true);
+    this.entries.setState(
+      this.all().filter(({ id }) => id !== entry.id),
+      true,
+    );
   }
 
   private nextOrder = () => (this.all().at(-1)?.order ?? 0) + 1;
 
   private laterEdits = ({ recordId, order }: Entry) =>
-    this.all().filter((other) => other.recordId === recordId && other.order > order && other.baseRev > 0 && other.state !== 'conflict');
+    this.all().filter(
+      (other) => other.recordId === recordId && other.order > order && other.baseRev > 0 && other.state !== 'conflict',
+    );
 
   private withEntry(id: string, work: (entry: Entry) => Promise<void>) {
     return this.inTurn(async () => {
@@ -78,7 +88,15 @@ export class Outbox {
     return this.inTurn(() => {
       const real = changes.filter(({ fields }) => Object.keys(fields).length > 0);
       const [order, at] = [this.nextOrder(), this.now()];
-      return this.keep(real.map((change, index) => ({ ...change, id: newId(), order: order + index, at: at + index, state: 'waiting' })));
+      return this.keep(
+        real.map((change, index) => ({
+          ...change,
+          id: newId(),
+          order: order + index,
+          at: at + index,
+          state: 'waiting',
+        })),
+      );
     });
   }
 

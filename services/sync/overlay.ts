@@ -34,10 +34,15 @@ export function createOverlay(store: Store, replica: Replica, author: Author) {
     const parent = record && derivationOf(entry.kind, record as Records[Kind]);
     const effects: Effect[] = [];
     if (activity) {
-      effects.push({ kind: 'activities', id: entry.id, apply: (below) => below ?? { ...activity, id: entry.id, updatedAt: 0 } });
+      effects.push({
+        kind: 'activities',
+        id: entry.id,
+        apply: (below) => below ?? { ...activity, id: entry.id, updatedAt: 0 },
+      });
     }
     if (parent) {
-      const apply: Effect['apply'] = (below) => below && { ...below, ...parent.patch(below as Parameters<Derivation['patch']>[0]) };
+      const apply: Effect['apply'] = (below) =>
+        below && { ...below, ...parent.patch(below as Parameters<Derivation['patch']>[0]) };
       effects.push({ kind: parent.kind, id: parent.id, apply, derived: true });
     }
     return effects;

@@ -34,11 +34,13 @@ async function tellApart({ server, connection, replica, userId }: Workspace, ent
     replica.receive(entry.kind, [record]);
     if (record.deleted) throw new Refusal('not-found', 'This record has been erased.');
     if (record.ownerId !== userId) throw new Refusal('not-allowed', 'This record now belongs to a colleague.');
-    if (record.rev !== entry.baseRev) throw new Refusal('conflict', 'This was changed on another device, and that version was kept.');
+    if (record.rev !== entry.baseRev)
+      throw new Refusal('conflict', 'This was changed on another device, and that version was kept.');
   }
   for (const { kind, id } of referencesOf(entry.fields)) {
     const parent = await read(kind, id);
-    if (!parent.exists() || parent.get('deleted')) throw new Refusal('not-found', 'The record that this belongs to no longer exists.');
+    if (!parent.exists() || parent.get('deleted'))
+      throw new Refusal('not-found', 'The record that this belongs to no longer exists.');
   }
   throw new Refusal('invalid', 'The server did not accept this.');
 }

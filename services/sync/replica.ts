@@ -29,7 +29,11 @@ const revOf = (record?: Stored) => (record as Partial<Owned> | undefined)?.rev ?
 
 /** The server's records as this phone last saw them, in memory and on disk. */
 export class Replica {
-  readonly state = createStore<ReplicaState & { loaded: boolean }>(() => ({ loaded: false, progress: {}, currentAt: null }));
+  readonly state = createStore<ReplicaState & { loaded: boolean }>(() => ({
+    loaded: false,
+    progress: {},
+    currentAt: null,
+  }));
   readonly loaded: Promise<void>;
   private readonly shards = new Map<Kind, Shards<Stored>>();
   /** Ids that this phone wrote and has not yet heard back. */
@@ -94,7 +98,11 @@ export class Replica {
 
   /** Drops cached versions that the server has shown to be out of date. */
   evict(kind: Kind, ids: string[]) {
-    this.write(kind, [], ids.filter((id) => !this.unechoed.has(id)));
+    this.write(
+      kind,
+      [],
+      ids.filter((id) => !this.unechoed.has(id)),
+    );
   }
 
   /** A tombstone takes the record's history, chats and photos with it. */

@@ -37,7 +37,8 @@ export const CACHED = [
 /** Everything that screens read. */
 export type Store = { [K in Kind]: Table<Records[K]> };
 
-export const createTables = () => Object.fromEntries([...MIRRORED, ...CACHED].map((kind) => [kind, new Table()])) as unknown as Store;
+export const createTables = () =>
+  Object.fromEntries([...MIRRORED, ...CACHED].map((kind) => [kind, new Table()])) as unknown as Store;
 
 /** For code that treats every kind alike. */
 export const tableOf = (store: Store, kind: Kind) => store[kind] as unknown as Table<Stored>;

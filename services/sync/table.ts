@@ -43,7 +43,8 @@ export class Table<T extends Stored> {
     if (ids.length === 0) return;
     for (const id of ids) {
       const layers = this.layers.get(id);
-      const top = layers && [...layers.values()].reduce<Local<T> | undefined>((below, layer) => layer(below), this.saved.get(id));
+      const top =
+        layers && [...layers.values()].reduce<Local<T> | undefined>((below, layer) => layer(below), this.saved.get(id));
       if (top) this.layered.set(id, top);
       else this.layered.delete(id);
     }

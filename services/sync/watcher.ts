@@ -34,8 +34,13 @@ export function createWatcher({ server, replica, store }: SyncParts) {
     // A whole answer that lacks a cached match shows that the record has changed, as an answered request has.
     function evictStale() {
       const matches = answer(wanted, [...tableOf(store, kind).saved.values()]).map(({ id }) => id);
-      const current = [watch, ...watches.values()].filter((other) => other === watch || other.state.getState().freshness === 'live');
-      replica.evict(kind, matches.filter((id) => !current.some(({ ids }) => ids.has(id))));
+      const current = [watch, ...watches.values()].filter(
+        (other) => other === watch || other.state.getState().freshness === 'live',
+      );
+      replica.evict(
+        kind,
+        matches.filter((id) => !current.some(({ ids }) => ids.has(id))),
+      );
     }
 
     void replica.loaded.then(() => {

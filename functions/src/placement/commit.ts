@@ -6,7 +6,12 @@ import type { Kind } from '@/domain/records';
 import { readRecord } from '@/domain/wire';
 import { databaseOf, stamped } from '@/functions/src/platform/databases';
 
-const LOST_RACE: unknown[] = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ABORTED, GrpcStatus.NOT_FOUND];
+const LOST_RACE: unknown[] = [
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.ABORTED,
+  GrpcStatus.NOT_FOUND,
+];
 const MAX_RACES = 30;
 
 type Snapshots = Map<string, DocumentSnapshot>;
@@ -25,7 +30,8 @@ async function read(db: Firestore, paths: Set<string>, searches: Set<Search>) {
   return { found: new Map(await Promise.all(results)), snapshots };
 }
 
-const contentOf = (snapshot: DocumentSnapshot) => (snapshot.exists ? readRecord(snapshot.ref.parent.id as Kind, snapshot) : null);
+const contentOf = (snapshot: DocumentSnapshot) =>
+  snapshot.exists ? readRecord(snapshot.ref.parent.id as Kind, snapshot) : null;
 
 async function write(db: Firestore, { writes }: Ledger, snapshots: Snapshots) {
   if (writes.size === 0) return;
@@ -52,7 +58,7 @@ export async function commit<T>(
   const db = databaseOf(environment.id);
   const paths = new Set(firstPaths);
   const searches = new Set<Search>();
-  for (let races = 0; ; ) {
+  for (let races = 0; ;) {
     const { snapshots, found } = await read(db, paths, searches);
     const documents = new Map([...snapshots].map(([path, snapshot]) => [path, contentOf(snapshot)]));
     const ledger = new Ledger(environment, serverNow(), documents, found);

@@ -1,0 +1,19 @@
+import { Notice } from '@/components/ui/Notice';
+import { counted } from '@/domain/format';
+import { useAsOf } from '@/hooks/use-as-of';
+import { useGo } from '@/hooks/use-go';
+import { useOnline } from '@/hooks/use-online';
+import { useOutbox } from '@/hooks/use-outbox';
+
+/** Says that the phone is offline, or that something could not be sent. Otherwise it draws nothing. */
+export function SyncBanner() {
+  const go = useGo();
+  const online = useOnline();
+  const entries = useOutbox();
+  const asOf = useAsOf();
+  const stuck = entries.filter(({ state }) => state !== 'waiting').length;
+  const openUnsent = () => go.to('Unsent');
+  if (online) return stuck > 0 && <Notice title={`${counted(stuck, 'change')} not sent`} onPress={openUnsent} />;
+  const title = ['Offline', asOf, entries.length > 0 && `${entries.length} to send`].filter(Boolean).join(' · ');
+  return <Notice tone="waiting" icon="cloud-off-outline" title={title} onPress={openUnsent} />;
+}

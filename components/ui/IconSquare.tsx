@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import type { IconName } from '@/constants/icons';
+import { RADIUS, SIZE, tint, type Tone } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import { Icon } from './Icon';
+
+export function IconSquare({
+  icon,
+  tone = 'primary',
+  size = SIZE.iconSquare,
+}: {
+  icon: IconName;
+  tone?: Tone;
+  size?: number;
+}) {
+  const shape = { width: size, height: size, borderRadius: (RADIUS.control * size) / SIZE.iconSquare };
+  return (
+    <View
+      style={[shape, { alignItems: 'center', justifyContent: 'center', backgroundColor: tint(usePalette()[tone]) }]}
+    >
+      <Icon name={icon} size={Math.round(size * 0.52)} colour={tone} />
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import { lightHaptic } from '@/services/haptics';
+import type { Option } from './Choices';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Tabs within a screen. They scroll sideways when they do not fit, and keep the open one in the middle. */
+export function Segments<T extends string>({
+  options,
+  value,
+  onChange,
+}: {
+  options: readonly Option<T>[];
+  value: T;
+  onChange(value: T): void;
+}) {
+  const palette = usePalette();
+  const scroller = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const [places, setPlaces] = useState<Partial<Record<T, LayoutRectangle>>>({});
+  const open = places[value];
+  useEffect(() => {
+    if (open) scroller.current?.scrollTo({ x: Math.max(0, open.x + (open.width - width) / 2), animated: false });
+  }, [open, width]);
+
+  return (
+    <View
+      style={[styles.track, { backgroundColor: palette.card, borderColor: palette.line }]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <ScrollView
+        ref={scroller}
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.row}
+      >
+        {options.map((option) => (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={option.value === value}
+            onLayout={({ nativeEvent: { layout } }) => setPlaces((known) => ({ ...known, [option.value]: layout }))}
+            onPress={() => {
+              lightHaptic();
+              onChange(option.value);
+            }}
+            style={styles.target}
+          >
+            <View style={[styles.pill, option.value === value && { backgroundColor: palette.primary }]}>
+              <Text variant="label" centred colour={option.value === value ? 'onPrimary' : 'muted'}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { borderRadius: RADIUS.round, borderWidth: 1, overflow: 'hidden' },
+  row: { flexGrow: 1, paddingHorizontal: SPACE.hair },
+  target: { flexGrow: 1, borderRadius: RADIUS.round },
+  pill: { borderRadius: RADIUS.round, paddingHorizontal: 10, paddingVertical: 11 },
+});

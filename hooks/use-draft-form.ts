@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { isEqual, pickBy } from 'es-toolkit';
+import { useEffect, useState } from 'react';
+import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
+import { useWorkspace } from '@/context/session';
+import { useTask } from './use-task';
+
+interface DraftForm<Input, Output> {
+  /** Names the form and the ids it concerns, such as `note/<clientId>`. */
+  key: string;
+  schema: z.ZodType<Output, Input>;
+  initial: NoInfer<Input>;
+  /** The draft is dropped once this resolves. If it throws, the form keeps its text and `error` says why. */
+  save(values: Output): Promise<unknown>;
+}
+
+/** A validated form whose text survives leaving the screen and restarting the app. */
+export function useDraftForm<Input extends FieldValues, Output extends FieldValues>({
+  key,
+  schema,
+  initial,
+  save,
+}: DraftForm<Input, Output>) {
+  const { drafts } = useWorkspace();
+  const [opened] = useState(() => ({ initial, draft: drafts.get<Partial<Input>>(key) }));
+  const form = useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues: { ...opened.initial, ...opened.draft } as DefaultValues<Input>,
+  });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          // Only what was typed is kept, so an old draft cannot undo a newer change to another field.
+          const typed = pickBy(values, (value, name) => !isEqual(value, opened.initial[name]));
+          if (Object.keys(typed).length > 0) drafts.set(key, typed);
+          else drafts.remove(key);
+        },
+      }),
+    [form, drafts, key, opened],
+  );
+
+  const { run, busy, error } = useTask(
+    async () => {
+      let saved = false;
+      await form.handleSubmit(async (values) => {
+        await save(values);
+        saved = true;
+      })();
+      if (saved) drafts.remove(key);
+    },
+    { inline: true },
+  );
+
+  return {
+    form,
+    control: form.control,
+    submit: () => run(),
+    busy,
+    error,
+    /** The form opened with text from an earlier visit. */
+    restored: opened.draft !== undefined,
+    discard() {
+      form.reset(opened.initial);
+      drafts.remove(key);
+    },
+  };
+}

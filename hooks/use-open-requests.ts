@@ -1,0 +1,12 @@
+import { sortBy, uniqBy } from 'es-toolkit';
+import { QUERIES } from '@/domain/queries';
+import { useQuery } from './use-query';
+
+/** `records` has one reservation per person. `requests` has one per party, longest wait first. */
+export function useOpenRequests() {
+  const open = useQuery(QUERIES.openRequests());
+  return {
+    ...open,
+    requests: uniqBy(sortBy(open.records, ['createdAt', 'id']), ({ id, partyIds }) => partyIds[0] ?? id),
+  };
+}

@@ -1,0 +1,43 @@
+import { noop, throttle } from 'es-toolkit';
+import { TIMINGS } from '@/constants/timings';
+import type { Vault } from '@/storage/device-storage';
+
+const FOLDER = 'drafts/';
+
+/** What was typed into forms and not yet saved. A key names its form and the ids it concerns: `note/<clientId>`. */
+export async function openDrafts(vault: Vault) {
+  const drafts = new Map(await vault.values<[string, unknown]>(FOLDER));
+  const touched = new Set<string>();
+
+  // On a full disk a draft still lives in memory, and saving the form is what tells the user.
+  const write = (key: string) =>
+    (drafts.has(key) ? vault.set([FOLDER + key, [key, drafts.get(key)]]) : vault.remove(FOLDER + key)).catch(noop);
+
+  function flush() {
+    const keys = [...touched];
+    touched.clear();
+    return Promise.all(keys.map(write));
+  }
+  const flushSoon = throttle(flush, TIMINGS.draftSave);
+
+  function remove(key: string) {
+    if (drafts.delete(key)) void write(key);
+  }
+
+  return {
+    get: <T>(key: string) => drafts.get(key) as T | undefined,
+    set(key: string, value: unknown) {
+      drafts.set(key, value);
+      touched.add(key);
+      flushSoon();
+    },
+    remove,
+    removeAbout(ids: Set<string>) {
+      for (const key of drafts.keys()) if (key.split('/').some((part) => ids.has(part))) remove(key);
+    },
+    close() {
+      flushSoon.cancel();
+      return flush();
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { setServerClock } from '@/dev/adapters/server-clock';
+import { aimAtEmulators, LOOPBACK, PORTS } from '@/dev/local';
+import { login } from '@/dev/logins';
+import { PROJECT_ID } from '@/dev/project';
+import { TEST_REGION } from '@/dev/sample/environments';
+import type { MemoryRegion } from '@/dev/sample/memory-region';
+import { bareRegion } from '@/dev/sample/river-county';
+import { storeDocuments, storeEnvironment, storeLogin } from '@/dev/sample/store';
+import { readRecord } from '@/domain/wire';
+import { databaseOf, environmentList } from '@/functions/src/platform/databases';
+
+aimAtEmulators();
+
+export { TEST_REGION };
+
+export const TEAM = {
+  worker: login('wren', 'Wren Adler', TEST_REGION.id, 'worker'),
+  colleague: login('kofi', 'Kofi Mensah', TEST_REGION.id, 'worker'),
+  coordinator: login('cleo', 'Cleo Marsh', TEST_REGION.id, 'coordinator'),
+};
+
+/** The test region through the Admin SDK. */
+export const db = databaseOf(TEST_REGION.id);
+
+export const stored = async (kind, id) => readRecord(kind, await db.doc(`${kind}/${id}`).get());
+export const allStored = async (path) =>
+  (await db.collection(path).get()).docs.map((doc) => readRecord(path.split('/').at(-1), doc));
+
+export async function emptyDatabase(id: string) {
+  const url = `http://${LOOPBACK}:${PORTS.firestore}/emulator/v1/projects/${PROJECT_ID}/databases/${id}/documents`;
+  const response = await fetch(url, { method: 'DELETE' });
+  // A trigger from the last test may still hold a lock.
+  if (response.status === 409) return emptyDatabase(id);
+  if (!response.ok) throw new Error(await response.text());
+}
+
+/** Empties the test region and gives it TEAM, the starter lists and whatever `fill` adds. Sample data is left alone. */
+export async function freshRegion(fill: (region: MemoryRegion) => unknown = () => {}, environment = {}) {
+  setServerClock(null);
+  const region = bareRegion({ ...TEST_REGION, ...environment });
+  await Promise.all([fill(region), emptyDatabase(TEST_REGION.id)]);
+  await Promise.all([
+    storeEnvironment(region.environment),
+    ...Object.values(TEAM).map(storeLogin),
+    storeDocuments(TEST_REGION.id, region.documents),
+  ]);
+  return region;
+}
+
+/** Leaves a running `npm start` as it was found. */
+export async function unlistRegion() {
+  setServerClock(null);
+  const listed = await environmentList().listDocuments();
+  await Promise.all(listed.filter(({ id }) => /^(test|bench)-/.test(id)).map((entry) => entry.delete()));
+}
