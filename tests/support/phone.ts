@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 import { delay, noop } from 'es-toolkit';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
@@ -11,6 +12,8 @@ import { openLink, type Condition } from './link';
 import { memoryDevice } from './memory-device';
 
 const phones = [];
+// Every request under way listens to one signal, which Node takes for a leak.
+setMaxListeners(100);
 
 /** Firebase's in-memory persistence, on a memory that outlives the app. */
 function lastingPersistence() {
@@ -24,6 +27,7 @@ function lastingPersistence() {
 export async function openPhone(login: Login | null, { direct = false } = {}) {
   const device = memoryDevice();
   const persistence = lastingPersistence();
+  const appName = randomUUID();
   let condition: Condition = 'good';
   let link, power;
 
@@ -46,7 +50,7 @@ export async function openPhone(login: Login | null, { direct = false } = {}) {
       link = direct ? null : await openLink();
       link?.set(condition);
       power = new AbortController();
-      const backend = openEmulatedBackend(LOOPBACK, link?.ports ?? PORTS, persistence, randomUUID());
+      const backend = openEmulatedBackend(LOOPBACK, link?.ports ?? PORTS, persistence, appName);
       phone.session = createSession(backend, {
         ...device,
         vault: whileAlive(device.vault, power),
@@ -76,6 +80,8 @@ export async function openPhone(login: Login | null, { direct = false } = {}) {
       const noticed = next === 'cut' || condition === 'cut';
       link.set((condition = next));
       if (noticed) device.announce(next !== 'cut');
+      // Pooled connections take a moment to learn that they are dead.
+      return delay(50);
     },
     /** Resolves once every mirrored kind is whole and current. */
     synced: (timeout?: number) =>

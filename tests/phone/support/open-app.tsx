@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { act, render, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 import { inMemoryPersistence } from 'firebase/auth';
 import { Linking } from 'react-native';
 import { Root } from '@/app/Root';
@@ -71,6 +72,8 @@ export async function openApp({
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`roofward://${at}`);
   render(<Root session={session} />);
   await screen.findAllByRole(/tab|button/, {}, { timeout: 30_000 });
+  // The tab navigator settles on a short timer.
+  await act(() => delay(100));
   return {
     session,
     workspace,
