@@ -11,7 +11,7 @@ const LOW_ACCURACY_METRES = 100;
 
 export const hasLowAccuracy = ({ accuracy }: Sighting) => accuracy !== null && accuracy > LOW_ACCURACY_METRES;
 
-export const byHand = ({ lat, lng }: Position): Sighting => ({ lat, lng, accuracy: null });
+export const handPlaced = ({ lat, lng }: Position): Sighting => ({ lat, lng, accuracy: null });
 
 export const sightingOf = ({ lat, lng, accuracy }: Sighting): Sighting => ({ lat, lng, accuracy });
 

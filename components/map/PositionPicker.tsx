@@ -10,7 +10,7 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { coordinates } from '@/domain/format';
 import { metresBetween } from '@/domain/geo';
 import { dotted, precision } from '@/domain/place-words';
-import { byHand, hasLowAccuracy, sightingOf } from '@/domain/placed';
+import { handPlaced, hasLowAccuracy, sightingOf } from '@/domain/placed';
 import type { Position, Sighting } from '@/domain/records/fields';
 import { useSelfFill } from '@/hooks/places/use-self-fill';
 import { useAccount } from '@/hooks/use-account';
@@ -30,24 +30,24 @@ interface Props {
   error?: string;
   /** How the pin is drawn. */
   kind?: keyof typeof KIND_LOOKS;
-  /** False for a place that the user is probably not standing at: it stays empty until they place it. */
-  selfFill?: boolean;
+  /** For a place that the user is probably not standing at: it stays empty until they place it. */
+  byHand?: boolean;
   aside?: string;
 }
 
-export function PositionPicker({ value, onChange, kind = 'clients', selfFill = true, ...labels }: Props) {
+export function PositionPicker({ value, onChange, kind = 'clients', byHand, ...labels }: Props) {
   const palette = usePalette();
   const format = useFormat();
   const { defaultCenter } = useAccount().environment;
   const { status, here, retry } = usePosition();
   const camera = useRef<MapCamera>(null);
   const [typing, setTyping] = useState(false);
-  const place = (position: Position) => onChange(byHand(position));
+  const place = (position: Position) => onChange(handPlaced(position));
   function jumpTo(sighting: Sighting) {
     onChange(sighting);
     camera.current?.moveTo(sighting);
   }
-  useSelfFill(selfFill ? here : null, value, jumpTo);
+  useSelfFill(byHand ? null : here, value, jumpTo);
 
   const { icon, tone } = KIND_LOOKS[kind];
   const away = value && here ? metresBetween(here, value) : 0;
@@ -60,7 +60,7 @@ export function PositionPicker({ value, onChange, kind = 'clients', selfFill = t
             <MapCanvas
               ref={camera}
               label={`${labels.label}: map`}
-              centre={value ?? (selfFill ? here : null) ?? defaultCenter}
+              centre={value ?? (byHand ? null : here) ?? defaultCenter}
               here={here}
               markers={
                 value ? [{ id: 'pin', label: 'Pin', position: value, icon, tone, chosen: true, onDrop: place }] : []
@@ -71,7 +71,7 @@ export function PositionPicker({ value, onChange, kind = 'clients', selfFill = t
           <Inline gap="none" style={styles.caption}>
             <Stack fill gap="none" aria-live="polite">
               <Text variant="strong">
-                {value ? coordinates(value) : selfFill && status === 'asking' ? 'Finding your position…' : 'No pin yet'}
+                {value ? coordinates(value) : !byHand && status === 'asking' ? 'Finding your position…' : 'No pin yet'}
               </Text>
               <Text variant="secondary">
                 {value
@@ -100,7 +100,7 @@ export function PositionPicker({ value, onChange, kind = 'clients', selfFill = t
           </Inline>
         </View>
       </Labelled>
-      {typing && <TypedPosition onChange={(position) => jumpTo(byHand(position))} />}
+      {typing && <TypedPosition onChange={(position) => jumpTo(handPlaced(position))} />}
       {value && hasLowAccuracy(value) && (
         <Notice
           tone="waiting"
@@ -109,7 +109,7 @@ export function PositionPicker({ value, onChange, kind = 'clients', selfFill = t
           detail="Check the pin, and move it to the right spot."
         />
       )}
-      {selfFill && !value && status === 'off' && <LocationOff onPress={retry} />}
+      {!byHand && !value && status === 'off' && <LocationOff onPress={retry} />}
     </Stack>
   );
 }
