@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { useSession } from '@/context/session';
+import { counted } from '@/domain/format';
+import { useGo } from '@/hooks/use-go';
+import { useOnline } from '@/hooks/use-online';
+import { useOutbox } from '@/hooks/use-outbox';
+import { useTask } from '@/hooks/use-task';
+
+interface WarningProps {
+  unsent: number;
+  onLogOut(options?: { discardUnsent: boolean }): unknown;
+  onClose(): void;
+}
+
+function Warning({ unsent, onLogOut, onClose }: WarningProps) {
+  const go = useGo();
+  const [discarding, setDiscarding] = useState(false);
+  const changes = counted(unsent, 'change');
+  const stay = <Button variant="plain" label="Stay signed in" onPress={onClose} />;
+
+  function review() {
+    onClose();
+    go.to('Unsent');
+  }
+
+  if (unsent === 0) {
+    const message = 'Everything has been sent. You will need a connection to sign in again.';
+    return (
+      <Dialog icon="logout" title="Log out?" message={message} onDismiss={onClose}>
+        <Button label="Log out" onPress={onLogOut} />
+        {stay}
+      </Dialog>
+    );
+  }
+  if (discarding) {
+    const message = 'This work exists only on this phone. It will be gone for good, and so will your drafts.';
+    return (
+      <Dialog icon="delete-outline" tone="bad" title={`Discard ${changes}?`} message={message} onDismiss={onClose}>
+        <Button tone="bad" label="Discard for good" onPress={() => onLogOut({ discardUnsent: true })} />
+        {stay}
+      </Dialog>
+    );
+  }
+  return (
+    <Dialog
+      icon="cloud-upload-outline"
+      tone="waiting"
+      title={`${changes} not sent yet`}
+      message="Your team cannot see this work. If you keep it, it stays locked on this phone until you sign in here again."
+      onDismiss={onClose}
+    >
+      <Button label="See unsent work" onPress={review} />
+      <Button variant="outlined" label="Keep and log out" onPress={onLogOut} />
+      <Button variant="outlined" tone="bad" label="Discard and log out" onPress={() => setDiscarding(true)} />
+      {stay}
+    </Dialog>
+  );
+}
+
+/** Asks first if work is unsent, or if there is no connection to sign in again with. */
+export function LogOutButton() {
+  const unsent = useOutbox().length;
+  const online = useOnline();
+  const [warning, setWarning] = useState(false);
+  const { run, busy } = useTask(useSession().logOut);
+
+  const logOut: WarningProps['onLogOut'] = (options) => {
+    setWarning(false);
+    return run(options);
+  };
+
+  return (
+    <>
+      <Button
+        variant="outlined"
+        tone="bad"
+        icon="logout"
+        label="Log out"
+        busy={busy}
+        onPress={() => (unsent > 0 || !online ? setWarning(true) : logOut())}
+      />
+      {warning && <Warning unsent={unsent} onLogOut={logOut} onClose={() => setWarning(false)} />}
+    </>
+  );
+}
