@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ChooseOne } from '@/components/ui/Choices';
+import { RELEASE_REASONS, type ReleaseReason } from '@/domain/records/shelter';
+import { RELEASE_WORDS } from '@/domain/stay-words';
+
+const REASONS = RELEASE_REASONS.map((value) => ({ value, label: RELEASE_WORDS[value] }));
+const WHO = [
+  { value: false, label: 'This person' },
+  { value: true, label: 'Everyone placed together' },
+];
+
+interface Props {
+  inParty: boolean;
+  busy: boolean;
+  onRelease(reason: ReleaseReason, wholeParty: boolean): void;
+}
+
+export function ReleaseForm({ inParty, busy, onRelease }: Props) {
+  const [reason, setReason] = useState<ReleaseReason>();
+  const [wholeParty, setWholeParty] = useState(false);
+  const [tried, setTried] = useState(false);
+  return (
+    <>
+      <ChooseOne
+        label="Reason"
+        hint="It becomes free for someone else at once."
+        error={tried && !reason ? 'Choose a reason' : undefined}
+        options={REASONS}
+        value={reason}
+        onChange={setReason}
+      />
+      {inParty && <ChooseOne label="For whom" options={WHO} value={wholeParty} onChange={setWholeParty} />}
+      <Button
+        label="Release now"
+        tone="bad"
+        busy={busy}
+        onPress={() => (reason ? onRelease(reason, wholeParty) : setTried(true))}
+      />
+    </>
+  );
+}

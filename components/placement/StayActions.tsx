@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Stack } from '@/components/ui/Layout';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { previewExtension, unitOf, untilWords } from '@/domain/stay-words';
+import { hasLapsed } from '@/domain/stays';
+import { useReading } from '@/hooks/placement/use-reading';
+import { useReservationActions } from '@/hooks/placement/use-reservation-actions';
+import { useAccount } from '@/hooks/use-account';
+import { useGo } from '@/hooks/use-go';
+import { LastNightForm } from './LastNightForm';
+import { RefusalNotice } from './RefusalNotice';
+import { ReleaseForm } from './ReleaseForm';
+import type { ActionsProps } from './RequestActions';
+import { UnconfirmedNotice } from './UnconfirmedNotice';
+
+export function StayActions({ reservation: stay, item, onLeave }: ActionsProps) {
+  const go = useGo();
+  const { user } = useAccount();
+  const reading = useReading();
+  const [asking, setAsking] = useState<'release' | 'last-night' | null>(null);
+  const stopAsking = () => setAsking(null);
+  const { busy, refusal, ...acts } = useReservationActions(stay, item, () => {
+    stopAsking();
+    onLeave?.();
+  });
+  const live = !hasLapsed(stay.endDate, item.checkOut, reading.now, reading.timezone);
+  const release = `Release ${unitOf(item)}`;
+  const kept = `Keeps the ${unitOf(item)} ${untilWords(stay.endDate, item, reading.format)}.`;
+  const notices = (
+    <>
+      <UnconfirmedNotice clientId={stay.clientId} />
+      <RefusalNotice refusal={refusal} kept={live ? kept : undefined} />
+    </>
+  );
+
+  function move() {
+    onLeave?.();
+    go.to('PlaceClient', { clientId: stay.clientId, reservationId: stay.id });
+  }
+
+  return (
+    <Stack gap="small">
+      {!asking && notices}
+      {live && !stay.arrivedAt && (
+        <Button label="Mark arrived" icon="door-open" busy={busy === 'markArrival'} onPress={acts.markArrived} />
+      )}
+      <ButtonRow>
+        <Button
+          label="Extend"
+          icon="calendar-plus"
+          variant="outlined"
+          busy={busy === 'extendReservation'}
+          onPress={acts.extend}
+        />
+        {live && (user.canAssign || stay.requestedBy === user.id) && (
+          <Button label={release} variant="outlined" onPress={() => setAsking('release')} />
+        )}
+      </ButtonRow>
+      <Text variant="secondary" centred>
+        {previewExtension(stay, item, reading)}
+      </Text>
+      {(user.canAssign || (live && stay.arrivedAt !== null)) && (
+        <ButtonRow>
+          {user.canAssign && live && <Button label="Move" icon="swap-horizontal" variant="plain" onPress={move} />}
+          {user.canAssign && <Button label="Set last night" variant="plain" onPress={() => setAsking('last-night')} />}
+          {live && stay.arrivedAt !== null && (
+            <Button label="Undo arrival" variant="plain" busy={busy === 'markArrival'} onPress={acts.undoArrival} />
+          )}
+        </ButtonRow>
+      )}
+      {asking && (
+        <Sheet title={asking === 'release' ? release : 'Set last night'} subtitle={item.name} onClose={stopAsking}>
+          {notices}
+          {asking === 'release' ? (
+            <ReleaseForm inParty={stay.partyIds.length > 0} busy={Boolean(busy)} onRelease={acts.release} />
+          ) : (
+            <LastNightForm stay={stay} item={item} busy={Boolean(busy)} onSave={acts.setLastNight} />
+          )}
+        </Sheet>
+      )}
+    </Stack>
+  );
+}

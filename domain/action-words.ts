@@ -1,0 +1,23 @@
+import type { ActionName } from './placement/actions';
+import { shortName, type Client } from './records/people';
+import type { InventoryItem } from './records/shelter';
+
+const DOING: Record<ActionName, (who: string, where: string) => string> = {
+  assignReservation: (who, where) => `Assigning ${who} to ${where}`,
+  requestReservation: (who, where) => `Requesting ${where} for ${who}`,
+  approveReservation: (who, where) => `Approving ${who} for ${where}`,
+  declineReservation: (who) => `Declining the request for ${who}`,
+  cancelReservation: (who) => `Cancelling the request for ${who}`,
+  extendReservation: (who, where) => `Extending ${who}’s stay at ${where}`,
+  releaseReservation: (who, where) => `Releasing ${who}’s place at ${where}`,
+  markArrival: (who, where) => `Updating ${who}’s arrival at ${where}`,
+  moveReservation: (who, where) => `Moving ${who} to ${where}`,
+  setLastNight: (who, where) => `Setting ${who}’s last night at ${where}`,
+  saveInventory: (_, where) => `Saving ${where}`,
+  addCapacityChange: (_, where) => `Changing the capacity of ${where}`,
+  removeCapacityChange: (_, where) => `Removing a capacity change at ${where}`,
+};
+
+/** The start of a sentence: "Assigning Rosa to Harbor House". */
+export const describeAction = (name: ActionName, client: Client | undefined, item: InventoryItem | undefined) =>
+  DOING[name](client ? shortName(client) : 'a client', item?.name ?? 'a shelter');

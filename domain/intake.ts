@@ -1,0 +1,33 @@
+import { openSpans } from './hours';
+import { DAY_MINUTES, localTime, toMinutes, weekdayOf } from './local-time';
+import type { InventoryItem } from './records/shelter';
+import { bookingNight } from './stays';
+
+export type Door = Pick<InventoryItem, 'hours' | 'lastIntake' | 'checkOut'>;
+
+const DAWN = toMinutes('06:00');
+
+/** A last intake in the small hours, or before the day's first opening, falls on the morning after. */
+function lastIntakeOn({ hours, lastIntake }: Door, weekday: number) {
+  if (!lastIntake) return Infinity;
+  const today = hours?.filter((row) => row.weekday === weekday) ?? [];
+  const nextMorning =
+    toMinutes(lastIntake) < DAWN || (today.length > 0 && today.every(({ open }) => lastIntake < open));
+  return toMinutes(lastIntake) + (nextMorning ? DAY_MINUTES : 0);
+}
+
+/** When someone placed at `at` can go in. Times are minutes from the midnight that starts the booking night's date. */
+export function intakeAt(item: Door, at: Date, timezone: string) {
+  const night = bookingNight(item.checkOut, at, timezone);
+  const weekday = weekdayOf(night);
+  const local = localTime(at, timezone);
+  const now = local.minutes + (local.date === night ? 0 : DAY_MINUTES);
+  const opening = item.hours
+    ? openSpans(item.hours, weekday).find(({ start, end }) => end > now && start < DAY_MINUTES + DAWN)
+    : { start: now };
+  const last = lastIntakeOn(item, weekday);
+  const state = now >= last ? 'ended' : opening ? 'possible' : 'closed';
+  return { state, night, earliest: Math.max(now, opening?.start ?? now), last } as const;
+}
+
+export type Intake = ReturnType<typeof intakeAt>;

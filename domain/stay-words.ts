@@ -1,0 +1,78 @@
+import { upperFirst } from 'es-toolkit';
+import { expectedBy } from './arrival';
+import { planExtension } from './capacity';
+import { counted, duration, type Format } from './format';
+import { addDays, daysBetween } from './local-time';
+import type { InventoryItem, ReleaseReason, Reservation } from './records/shelter';
+import { bookingNight, extensionTarget, nightsHeld, stateNow } from './stays';
+
+/** The moment and the reader that a stay is described for. */
+export interface Reading {
+  now: Date;
+  timezone: string;
+  format: Format;
+}
+
+export const RELEASE_WORDS: Record<ReleaseReason, string> = {
+  'no-show': 'No-show',
+  left: 'Left',
+  moved: 'Moved',
+  mistake: 'Mistake',
+};
+
+export const unitOf = ({ kind }: Pick<InventoryItem, 'kind'>) => (kind === 'shelter_bed' ? 'bed' : 'place');
+
+/** When a stay lapses: "11:00 today", "Fri 11:00", "Fri 15 Jan 11:00", "the end of today". */
+export function checkOutWords(endDate: string, checkOut: string, format: Format) {
+  const wholeDays = checkOut === '00:00';
+  const date = wholeDays ? endDate : addDays(endDate, 1);
+  const ahead = daysBetween(format.today, date);
+  const day = ahead === 0 ? 'today' : ahead > 0 && ahead < 7 ? format.weekday(date) : format.fullDate(date);
+  if (wholeDays) return `the end of ${day}`;
+  return ahead === 0 ? `${format.clock(checkOut)} today` : `${day} ${format.clock(checkOut)}`;
+}
+
+/** "until Fri 11:00". */
+export const untilWords = (endDate: string, { checkOut }: Pick<InventoryItem, 'checkOut'>, format: Format) =>
+  `until ${checkOutWords(endDate, checkOut, format)}`;
+
+/** "by 22:00", with the date once that day has passed. */
+export function expectedWords(stay: Reservation, item: InventoryItem, { timezone, format }: Reading) {
+  const { date, time } = expectedBy(stay, item, timezone);
+  return `by ${date < format.today ? `${format.weekday(date)} ` : ''}${format.clock(time)}`;
+}
+
+function pastWords(reservation: Reservation, item: InventoryItem, { timezone, format }: Reading) {
+  const { releaseReason, declineReason, closedAt, createdAt } = reservation;
+  const unused = releaseReason === 'no-show' || releaseReason === 'mistake';
+  const nights = unused ? [] : nightsHeld(reservation, item.checkOut, timezone);
+  const [first = format.dateOf(closedAt ?? createdAt), last = first] = [nights[0], nights.at(-1)];
+  return [
+    first === last ? format.date(first) : `${format.date(first)} – ${format.date(last)}`,
+    nights.length > 0 && counted(nights.length, item.kind === 'shelter_bed' ? 'night' : 'day'),
+    releaseReason ? RELEASE_WORDS[releaseReason] : declineReason,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** One line: "Waiting 34 min", "Tonight, until Fri 11:00", "28 Dec – 30 Dec · 3 nights". */
+export function describeReservation(reservation: Reservation, item: InventoryItem, reading: Reading) {
+  const { now, timezone, format } = reading;
+  const state = stateNow(reservation, item.checkOut, now, timezone);
+  if (state === 'requested') return `Waiting ${duration(+now - reservation.createdAt)}`;
+  if (state !== 'confirmed') return pastWords(reservation, item, reading);
+  const until = untilWords(reservation.endDate, item, format);
+  const tonightOnly = item.kind === 'shelter_bed' && reservation.endDate === bookingNight(item.checkOut, now, timezone);
+  return tonightOnly ? `Tonight, ${until}` : upperFirst(until);
+}
+
+/** What Extend would do if it were tapped now. */
+export function previewExtension(stay: Reservation, item: InventoryItem, { now, timezone, format }: Reading) {
+  const { outcome, endDate } = planExtension(item, stay, now, timezone);
+  if (outcome === 'extended') return `Extend holds the ${unitOf(item)} ${untilWords(endDate, item, format)}.`;
+  if (outcome === 'no-space') return `There is no free ${unitOf(item)} to extend into just now.`;
+  const target = extensionTarget(item.hours, now, timezone);
+  const [thisOne, nextOne] = item.kind === 'shelter_bed' ? ['tonight', 'tomorrow night'] : ['today', 'tomorrow'];
+  return `Extend adds nothing yet: ${target === format.today ? thisOne : nextOne} is already held.`;
+}
