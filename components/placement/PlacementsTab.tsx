@@ -1,10 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import { shortName, type Client } from '@/domain/records/people';
 import { usePlacements } from '@/hooks/placement/use-placements';
-import { useGo } from '@/hooks/use-go';
 import { ReservationCard } from './ReservationCard';
 import { ReservationRow } from './ReservationRow';
 import { ReservationSheet } from './ReservationSheet';
@@ -12,14 +10,8 @@ import { UnconfirmedNotice } from './UnconfirmedNotice';
 
 /** A client's current placement and earlier ones, beneath the profile's own header. */
 export function PlacementsTab({ client, header }: { client: Client; header: ReactNode }) {
-  const go = useGo();
   const { source, current, open, earlier } = usePlacements(client.id);
   const [openedId, setOpenedId] = useState<string | null>(null);
-  const place = {
-    label: 'Place client',
-    icon: 'bed',
-    onPress: () => go.to('PlaceClient', { clientId: client.id }),
-  } as const;
   return (
     <>
       <List
@@ -37,7 +29,6 @@ export function PlacementsTab({ client, header }: { client: Client; header: Reac
           <>
             {header}
             {!current && <UnconfirmedNotice clientId={client.id} />}
-            {!open && <Button {...place} />}
             {current && <Section title={open ? 'Current' : 'Just ended'} />}
             {current && <ReservationCard {...current} />}
           </>
