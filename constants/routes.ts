@@ -33,7 +33,7 @@ export type Routes = {
   Arrivals: undefined;
   Places: undefined;
   Encampment: ById;
-  EncampmentForm: ById;
+  EncampmentForm: Partial<ById> | undefined;
   Incident: ById;
   IncidentTypes: undefined;
   IncidentForm: { id?: string; typeId?: string };

@@ -4,7 +4,11 @@ import { useEffect, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useWorkspace } from '@/context/session';
+import { sighting } from '@/domain/records/fields';
 import { useTask } from './use-task';
+
+// A position that filled itself in is not worth a draft: the next visit would open at the old spot.
+const isFix = (value: unknown) => typeof sighting.safeParse(value).data?.accuracy === 'number';
 
 interface DraftForm<Input, Output> {
   /** Names the form and the ids it concerns, such as `note/<clientId>`. */
@@ -36,8 +40,8 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
         callback({ values }) {
           // Only what was typed is kept, so an old draft cannot undo a newer change to another field.
           const typed = pickBy(values, (value, name) => !isEqual(value, opened.initial[name]));
-          if (Object.keys(typed).length > 0) drafts.set(key, typed);
-          else drafts.remove(key);
+          if (Object.values(typed).every(isFix)) drafts.remove(key);
+          else drafts.set(key, typed);
         },
       }),
     [form, drafts, key, opened],

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
@@ -20,6 +21,7 @@ interface Props<T> extends ListStateProps {
   header?: ReactNode;
   footer?: ReactNode;
   onEndReached?(): void;
+  ref?: Ref<FlashListRef<T>>;
 }
 
 /** A list of any length, with its loading, empty, failed and offline states. Put it in a Screen with `scrolls={false}`. */
@@ -33,6 +35,7 @@ export function List<T extends { id: string }>({
   onEndReached,
   source,
   empty,
+  ref,
 }: Props<T>) {
   const paddingBottom = useBottomClearance() + SPACE.small;
   const outdated = source?.status === 'failed' && items.length > 0;
@@ -57,6 +60,7 @@ export function List<T extends { id: string }>({
 
   return (
     <Recycler
+      ref={ref}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={renderPlaced}

@@ -1,7 +1,14 @@
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
 
-export function SearchBox({ label, value, onChange }: { label: string; value: string; onChange(value: string): void }) {
+interface Props {
+  label: string;
+  value: string;
+  onChange(value: string): void;
+  autoFocus?: boolean;
+}
+
+export function SearchBox({ label, value, onChange, autoFocus }: Props) {
   return (
     <InputBox
       role="searchbox"
@@ -11,6 +18,7 @@ export function SearchBox({ label, value, onChange }: { label: string; value: st
       border="line"
       value={value}
       onChangeText={onChange}
+      autoFocus={autoFocus}
       autoCorrect={false}
       autoCapitalize="none"
       enterKeyHint="search"

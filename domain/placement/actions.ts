@@ -62,6 +62,7 @@ export type RefusalReason =
   | 'not-allowed'
   | 'not-found'
   | 'stale'
+  | 'too-late'
   | 'invalid';
 
 /** What an action answers, the first time and on every repeat. Inventory actions give only `inventoryId`. */

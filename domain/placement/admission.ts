@@ -12,6 +12,8 @@ export interface Act {
   actionId: string;
   userId: string;
   canAssign: boolean;
+  /** An action that first arrives after this is refused, so a request stalled for hours places nobody. */
+  sendBy?: number;
 }
 
 export function admittingItem(ledger: Ledger, id: string): InventoryItem {

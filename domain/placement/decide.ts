@@ -45,6 +45,8 @@ export function decide<N extends ActionName>(ledger: Ledger, action: N, input: P
   if (earlier?.userId === userId && earlier.action === action) return earlier.result as ActionResult;
   if (!act.canAssign && !MEMBER_ACTIONS.includes(action)) refuse('not-allowed', 'Only a coordinator can do that');
   if (earlier) refuse('invalid', 'That action id was already used for something else');
+  if (+ledger.now > (act.sendBy ?? Infinity))
+    refuse('too-late', 'It did not reach the server in time, so nothing was changed');
 
   const outcome = RULES[action](ledger, input, act);
   const activity = { userId, action, verb: outcome.verb, at: +ledger.now, ...report(ledger, outcome) };

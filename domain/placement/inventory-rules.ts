@@ -25,7 +25,9 @@ function prepareCheckOut(ledger: Ledger, id: string, checkOut: string) {
   sweepItem(ledger, id);
   const lastNights = Object.keys(itemOf(ledger, id).endsOn);
   if (lastNights.some((endDate) => hasLapsed(endDate, checkOut, ledger.now, ledger.timezone))) {
-    refuse('invalid', 'That check-out would end someone’s stay at once. Change it after today’s check-out');
+    refuse('invalid', 'That check-out would end someone’s stay at once. Change it after today’s check-out', {
+      field: 'checkOut',
+    });
   }
 }
 
@@ -40,7 +42,9 @@ export function saveItem(ledger: Ledger, id: string, given: Partial<InventoryFie
   const stored = ledger.get('inventory', id);
   if (stored && fields.checkOut && fields.checkOut !== stored.checkOut) prepareCheckOut(ledger, id, fields.checkOut);
   if (stored && fields.confidential && !stored.confidential && ledger.search(`any/${id}`).length > 0) {
-    refuse('invalid', 'Clients are on record at this shelter. Retire it, and add it again as confidential');
+    refuse('invalid', 'Clients are on record at this shelter. Retire it, and add it again as confidential', {
+      field: 'confidential',
+    });
   }
   const item = ledger.get('inventory', id) ?? newItem(id, fields);
   const { minAge, maxAge, confidential } = { ...item, ...fields };

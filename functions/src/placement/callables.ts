@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { ACTIONS, type ActionName, type Parsed } from '@/domain/placement/actions';
+import { instant } from '@/domain/records/fields';
 import { signedInCallable } from '@/functions/src/platform/callable';
 import { perform } from './perform';
 
-const repeatable = z.object({ actionId: z.guid('actionId must be a UUID') });
+const repeatable = z.object({ actionId: z.guid('actionId must be a UUID'), sendBy: instant.optional() });
 
 const callable = <N extends ActionName>(action: N) =>
   signedInCallable(z.intersection(ACTIONS[action], repeatable), (input, { environment, credentials }) =>

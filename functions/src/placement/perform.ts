@@ -12,15 +12,15 @@ export async function perform<N extends ActionName>(
   environment: Ledger['environment'],
   credentials: Credentials,
   action: N,
-  input: Parsed<N> & { actionId: string },
+  input: Parsed<N> & { actionId: string; sendBy?: number },
 ) {
-  const { actionId } = input;
+  const { actionId, sendBy } = input;
   const paths = pathsNamed(actionId, input);
   // Membership is read beside the other documents, and nothing is decided without it.
   const member = requireMember(environment.id, credentials);
   const decision = async (ledger: Ledger) => {
     const user = await member;
-    return decide(ledger, action, input, { actionId, userId: user.id, canAssign: user.canAssign === true });
+    return decide(ledger, action, input, { actionId, sendBy, userId: user.id, canAssign: user.canAssign === true });
   };
   const contested = paths.find((path) => path.startsWith('inventory/')) ?? actionId;
   const committed = inTurn(() => commit(environment, decision, paths), `${environment.id}/${contested}`);
