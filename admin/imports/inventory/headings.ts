@@ -1,0 +1,47 @@
+/** Includes the headings of HUD's Housing Inventory Count and of cities' open-data lists. */
+export const HEADINGS = {
+  name: `name, shelter name, facility name, program name, programme name, project name, site name, location name,
+    item name, inventory name, shelter, facility, program, programme, project, site, item`,
+  organisation:
+    'organisation, organization, organisation name, organization name, provider, provider name, agency, agency name, operator',
+  capacity: `capacity, total beds, beds, number of beds, no of beds, num beds, of beds, bed count, bed capacity, total capacity,
+    capacity actual bed, year-round beds, spaces, units, total units, quantity`,
+  rooms: 'rooms, number of rooms, capacity actual room',
+  kind: 'kind',
+  type: 'type, shelter type, facility type, category',
+  reservable: 'reservable, bookable, active, status',
+  confidential: 'confidential, dv, domestic violence, dv shelter, victim service provider',
+  hours: 'hours, opening hours, operating hours, hours of operation, open hours, hours open, opening times, schedule',
+  days: 'days, days open, open days, days of operation',
+  opens: 'opens, open, opening time, open time, opens at',
+  closes: 'closes, close, closing time, close time, closes at',
+  sunday: 'sunday, sun, sunday hours, sun hours, hours sunday',
+  monday: 'monday, mon, monday hours, mon hours, hours monday',
+  tuesday: 'tuesday, tue, tues, tuesday hours, tue hours, hours tuesday',
+  wednesday: 'wednesday, wed, weds, wednesday hours, wed hours, hours wednesday',
+  thursday: 'thursday, thu, thur, thurs, thursday hours, thu hours, hours thursday',
+  friday: 'friday, fri, friday hours, fri hours, hours friday',
+  saturday: 'saturday, sat, saturday hours, sat hours, hours saturday',
+  checkOut: 'check-out, check-out time',
+  lastIntake: 'last intake, last intake time, intake until, intake ends, last check-in, last entry',
+  address: 'address, street address, full address, location address, site address, address 1, address line 1, street',
+  latitude: 'latitude, lat',
+  longitude: 'longitude, lng, lon, long',
+  x: 'x, point x, x coord, x coordinate',
+  y: 'y, point y, y coord, y coordinate',
+  phone: 'phone, phone number, telephone, tel, intake phone, contact phone, hotline',
+  serves:
+    'serves, who is served, population served, population, target population a, target population, gender, sector, subtype',
+  ages: 'ages, ages served, age range, age',
+  minAge: 'min age, minimum age, age min',
+  maxAge: 'max age, maximum age, age max',
+  pets: 'pets, pets allowed, pet friendly, accepts pets, allows pets',
+  couples: 'couples, couples allowed, accepts couples, allows couples',
+  stepFree:
+    'step-free, step-free access, wheelchair accessible, wheelchair access, wheelchair, accessible, ada accessible, ada',
+  idRequired: 'id required, id needed, requires id, needs id, photo id',
+  stage: 'inventory type',
+  date: 'occupancy date, date, as of, report date, night, year',
+};
+
+export type Column = keyof typeof HEADINGS;

@@ -1,0 +1,39 @@
+import { partition, pick, sumBy } from 'es-toolkit';
+import { counted } from '@/admin/cli/output';
+import type { Importer } from '@/admin/imports/importer';
+import { inventoryFields } from '@/domain/records/shelter';
+import { toRecord } from '@/domain/wire';
+import { HEADINGS, type Column } from './headings';
+import { describeSeries, tellApart, type Shelter } from './namesakes';
+import { listingReader } from './row';
+
+const SHOWN = ['name', 'capacity', 'hours', ...inventoryFields.keyof().options] as const;
+
+const total = (items: Shelter[], noun: string, unit: string) =>
+  items.length > 0 &&
+  `${counted(items.length, noun)} with ${counted(
+    sumBy(items, ({ fields }) => fields.capacity),
+    unit,
+  )}`;
+
+export const importer: Importer<Column, Shelter> = {
+  headings: HEADINGS,
+  required: [['name'], ['capacity', 'rooms']],
+
+  read(table) {
+    const series = describeSeries(table);
+    if (!series) return tellApart(table, table.collect(listingReader(table)));
+    table.problems.push({ row: table.header.index + 1, message: series });
+    return [];
+  },
+
+  toJson: ({ id, fields }) => pick(toRecord('inventory', id, fields), SHOWN),
+  toLine: ({ fields }) => [fields.name, fields.capacity, fields.confidential ? 'confidential' : ''],
+
+  summarise(items) {
+    const [others, shelters] = partition(items, ({ fields }) => fields.kind === 'other');
+    return [total(shelters, 'shelter', 'bed'), total(others, 'other item', 'unit')].filter(Boolean).join(' and ');
+  },
+
+  store: async (target, items) => (await import('./store')).storeInventory(target, items),
+};
