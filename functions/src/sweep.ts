@@ -1,10 +1,12 @@
 import { onSchedule } from 'firebase-functions/scheduler';
+import { sweepMedia } from './media/sweep';
 import { sweepReservations } from './placement/sweep';
-import { environmentList, environmentOf } from './platform/databases';
+import { databaseOf, environmentList, environmentOf } from './platform/databases';
 import { REGION } from './platform/deployment';
 
 async function sweepEnvironment({ id }: { id: string }) {
   await sweepReservations(await environmentOf(id));
+  await sweepMedia(databaseOf(id));
 }
 
 export async function sweepEverywhere() {

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Labelled } from '@/components/ui/Labelled';
+import { Inline } from '@/components/ui/Layout';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS, SPACE, tint } from '@/constants/theme';
+import { LIMITS } from '@/domain/limits';
+import type { Photo } from '@/domain/records/places';
+import { useFormPhotos, type FormPhotos } from '@/hooks/media/use-form-photos';
+import { usePalette } from '@/hooks/use-palette';
+import { AddPhotoButton } from './AddPhotoButton';
+import { AddPhotoSheet } from './AddPhotoSheet';
+import { PHOTO_PROMPTS } from './prompts';
+import { Thumbnail } from './Thumbnail';
+
+interface Props extends FormPhotos {
+  parentKind: Photo['parentKind'];
+  max?: number;
+  label?: string;
+}
+
+/** Photos for a record that is still being written. They are never required. */
+export function PhotoField({ parentKind, value, onChange, max, label }: Props) {
+  const most = max ?? LIMITS.photosAtOnce;
+  const { picker, remove } = useFormPhotos({ value, onChange }, most);
+  const backgroundColor = tint(usePalette().scrim, 0.7);
+  return (
+    <Labelled label={label ?? (most > 1 ? 'Photos' : 'Photo')} aside="Optional">
+      {value.length > 0 && (
+        <Inline wrap>
+          {value.map(({ key }, index) => (
+            <View key={key}>
+              <Thumbnail photoKey={key} size={111} />
+              <Touchable aria-label={`Remove photo ${index + 1}`} onPress={() => remove(key)} style={styles.remove}>
+                <View style={[styles.cross, { backgroundColor }]}>
+                  <Icon name="close" size={18} colour="onHeader" />
+                </View>
+              </Touchable>
+            </View>
+          ))}
+        </Inline>
+      )}
+      {picker.limit > 0 && (
+        <Inline>
+          <AddPhotoButton picker={picker} prompt={PHOTO_PROMPTS[parentKind].title} />
+        </Inline>
+      )}
+      {picker.sheet && <AddPhotoSheet picker={picker} parentKind={parentKind} />}
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  remove: { position: 'absolute', top: 0, right: 0, alignItems: 'center', borderRadius: RADIUS.round },
+  cross: { padding: SPACE.hair, borderRadius: RADIUS.round },
+});

@@ -1,0 +1,51 @@
+import { coordinates } from './format';
+import { localTime, MINUTE, toClockTime } from './local-time';
+import type { Environment, Provider } from './records/organisation';
+import type { Delivery, HazardReport } from './records/places';
+
+/** All that a notice may draw on. It leaves the organisation, so nothing here names a client, a camp or a worker. */
+export type Sighted = Pick<HazardReport, 'type' | 'description' | 'lat' | 'lng' | 'accuracy' | 'createdAt'>;
+
+export type HazardNotice = ReturnType<typeof noticeOf>;
+
+/** What providers receive. The form's preview and the function both call this. */
+export function noticeOf({ type, description, lat, lng, accuracy, createdAt }: Sighted, environment: Environment) {
+  const { name, supportContact, timezone } = environment;
+  const { date, minutes } = localTime(createdAt, timezone);
+  const hazard = type.replace(/\s+/g, ' ').trim();
+  const precision = accuracy === null ? 'placed by hand' : `within ${Math.ceil(accuracy)} m`;
+  const facts = [
+    `Hazard: ${hazard}`,
+    `Position: ${coordinates({ lat, lng })} (${precision})`,
+    `Reported: ${date} ${toClockTime(minutes)} (${timezone})`,
+  ];
+  const paragraphs = [facts.join('\n'), description.trim(), `From the ${name} outreach team: ${supportContact}`];
+  return {
+    subject: `Hazard report from ${name}: ${hazard}`,
+    text: paragraphs.filter(Boolean).join('\n\n'),
+    type: hazard,
+    description: description.trim(),
+    position: { lat, lng, accuracy },
+    reportedAt: new Date(createdAt).toISOString(),
+    sender: { name, contact: supportContact },
+  };
+}
+
+export const isByEmail = ({ contactChannel }: Pick<Provider, 'contactChannel'>) => /^mailto:/i.test(contactChannel);
+
+/** Longer than the function may run, so a delivery still `sending` by then was cut short. */
+export const SENDING_AT_MOST = 5 * MINUTE;
+
+/** How a notice stands with one provider. Undefined until the server has taken it up. */
+export function deliveryTo({ deliveries }: HazardReport, providerId: string, now: number): Delivery | undefined {
+  const delivery = Object.hasOwn(deliveries, providerId) ? deliveries[providerId] : undefined;
+  return delivery?.state === 'sending' && now - delivery.at > SENDING_AT_MOST
+    ? { ...delivery, state: 'failed', reason: 'Sending was cut short, so it may not have arrived.' }
+    : delivery;
+}
+
+/** Null while any provider is still to be tried. */
+export function statusOf(report: HazardReport, now: number): HazardReport['status'] {
+  const states = report.providerIds.map((id) => deliveryTo(report, id, now)?.state ?? 'sending');
+  return states.includes('sending') ? null : states.includes('failed') ? 'failed' : 'sent';
+}

@@ -1,0 +1,39 @@
+import { NavigationRouteContext } from '@react-navigation/native';
+import { uniqBy } from 'es-toolkit';
+import { useContext, useEffect, useEffectEvent, useReducer } from 'react';
+import { useWorkspace } from '@/context/session';
+import type { StagedPhoto } from '@/domain/staged-photos';
+import { collectPhotos } from '@/services/media/intake';
+import { unstage } from '@/services/media/staging';
+import { usePhotoPicker } from './use-photo-picker';
+
+export interface FormPhotos {
+  value: StagedPhoto[];
+  onChange(value: StagedPhoto[]): void;
+}
+
+/** Photos for a form. They pass through a draft of their own, so they reach it even if it was closed meanwhile. */
+export function useFormPhotos({ value, onChange }: FormPhotos, max: number) {
+  const workspace = useWorkspace();
+  const route = useContext(NavigationRouteContext);
+  const draftKey = ['photos', route?.name, ...Object.values(route?.params ?? {}).filter(Boolean)].join('/');
+  const [arrivals, noteArrival] = useReducer((count: number) => count + 1, 0);
+
+  const collect = useEffectEvent(() => {
+    const arrived = collectPhotos(workspace, draftKey);
+    if (arrived.length > 0) onChange(uniqBy([...value, ...arrived], ({ key }) => key).slice(-max));
+  });
+  useEffect(() => {
+    // A form starts to keep its draft just after its fields have mounted.
+    const timer = setTimeout(() => collect());
+    return () => clearTimeout(timer);
+  }, [arrivals]);
+
+  return {
+    picker: usePhotoPicker({ draftKey }, max - value.length, noteArrival),
+    remove(key: string) {
+      onChange(value.filter((photo) => photo.key !== key));
+      void unstage(workspace, key);
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { difference, noop } from 'es-toolkit';
+import type { Entry } from '@/domain/changes';
+import { perWorkspace } from '@/services/per-workspace';
+import { isNewPhoto } from './photo-courier';
+import { picturesOf } from './pictures';
+import { unstage, unstageAbandoned } from './staging';
+
+const waitingKeys = (entries: Entry[]) => entries.filter(isNewPhoto).map(({ recordId }) => recordId);
+
+/** From now on, photos leave the phone when nothing needs them. Resolves once earlier leftovers are gone. */
+export const keepPhotosTidy = perWorkspace((workspace) => {
+  const { outbox, replica, store } = workspace;
+  const forget = (key: string) => void picturesOf(workspace).forget(key);
+
+  outbox.entries.subscribe((entries, before) => {
+    if (entries.length >= before.length) return;
+    for (const key of difference(waitingKeys(before), waitingKeys(entries))) void unstage(workspace, key);
+  });
+  store.photos.subscribe((keys) => keys.filter((key) => store.photos.get(key)?.removed !== false).forEach(forget));
+  replica.onErased((erased) => erased.forEach(({ kind, id }) => kind === 'photos' && forget(id)));
+
+  // If storage cannot be read now, nothing is deleted.
+  return unstageAbandoned(workspace).catch(noop);
+});

@@ -1,0 +1,19 @@
+import { fitWithin, RENDITIONS, type PhotoSize } from '@/domain/photos';
+
+export const deleteTemporary = async (uri: string) => URL.revokeObjectURL(uri);
+
+async function encode(image: ImageBitmap, size: PhotoSize) {
+  const { width, height } = fitWithin(image, RENDITIONS[size].edge);
+  const fitted = await createImageBitmap(image, { resizeWidth: width, resizeHeight: height, resizeQuality: 'medium' });
+  const canvas = new OffscreenCanvas(width, height);
+  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(fitted);
+  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: RENDITIONS[size].quality / 100 });
+  return new Uint8Array(await jpeg.arrayBuffer());
+}
+
+export async function shrink(uri: string) {
+  const image = await fetch(uri)
+    .then(async (file) => createImageBitmap(await file.blob()))
+    .catch(() => null);
+  return image && { whole: await encode(image, 'whole'), thumbnail: await encode(image, 'thumbnail') };
+}
