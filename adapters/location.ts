@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
-import type { Manner, WatchPosition } from '@/services/location';
+import type { Manner, WatchHeading, WatchPosition } from '@/services/location';
 
 const RECENT = 10_000;
 
@@ -24,6 +24,11 @@ async function isAllowed(manner: Manner) {
 const openLocationSwitch = () =>
   Platform.OS === 'android' ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS') : Linking.openSettings();
 
+function endOn(signal: AbortSignal, watch: Location.LocationSubscription) {
+  if (signal.aborted) watch.remove();
+  else signal.addEventListener('abort', () => watch.remove());
+}
+
 export const watchPosition: WatchPosition = async (report, manner, signal) => {
   if (!(await isAllowed(manner))) return report(null);
   const onFix = ({ coords }: Location.LocationObject) =>
@@ -38,8 +43,12 @@ export const watchPosition: WatchPosition = async (report, manner, signal) => {
     if (manner === 'insist') await openLocationSwitch();
   }
 
-  if (signal.aborted) return;
-  const watch = await Location.watchPositionAsync(WATCH, onFix, () => report(null));
-  if (signal.aborted) watch.remove();
-  else signal.addEventListener('abort', () => watch.remove());
+  if (!signal.aborted) endOn(signal, await Location.watchPositionAsync(WATCH, onFix, () => report(null)));
+};
+
+export const watchHeading: WatchHeading = async (report, signal) => {
+  // Accuracy 0 is a compass that is not calibrated, and a true heading of −1 is one that is not known.
+  const onReading = ({ accuracy, trueHeading, magHeading }: Location.LocationHeadingObject) =>
+    accuracy > 0 && report(trueHeading < 0 ? magHeading : trueHeading);
+  endOn(signal, await Location.watchHeadingAsync(onReading));
 };

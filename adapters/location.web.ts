@@ -1,4 +1,5 @@
-import type { WatchPosition } from '@/services/location';
+import { asyncNoop } from 'es-toolkit';
+import type { WatchHeading, WatchPosition } from '@/services/location';
 
 // expo-location's browser build mixes its own watch ids with the browser's, and loses the watch once they differ.
 export const watchPosition: WatchPosition = async (report, _manner, signal) => {
@@ -9,3 +10,6 @@ export const watchPosition: WatchPosition = async (report, _manner, signal) => {
   );
   signal.addEventListener('abort', () => navigator.geolocation.clearWatch(id));
 };
+
+/** A computer has no compass, so north stays up. */
+export const watchHeading: WatchHeading = asyncNoop;

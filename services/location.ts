@@ -13,6 +13,9 @@ export type WatchPosition = (
   signal: AbortSignal,
 ) => Promise<void>;
 
+/** Reports where the top of the phone points, in degrees from north, until the signal fires. */
+export type WatchHeading = (report: (degrees: number) => void, signal: AbortSignal) => Promise<void>;
+
 export interface Whereabouts {
   /** `asking` lasts until the first fix, which may never come under a bridge. */
   status: 'asking' | 'on' | 'off';

@@ -28,6 +28,7 @@ jest.mock('expo-location', () => {
     requestForegroundPermissionsAsync: jest.fn(permission),
     hasServicesEnabledAsync: jest.fn(async () => gps.enabled),
     getLastKnownPositionAsync: jest.fn(async () => null),
+    watchHeadingAsync: jest.fn(async () => ({ remove: jest.fn() })),
     watchPositionAsync: jest.fn(async (_options, watcher) => {
       gps.watchers.add(watcher);
       if (gps.enabled && gps.fix) watcher(reading());
