@@ -1,0 +1,48 @@
+// Weakens each condition in firestore.rules in turn, and names any that no test would miss.
+import { readFileSync } from 'node:fs';
+import { sortBy } from 'es-toolkit';
+import { LOOPBACK, PORTS } from '@/dev/local';
+import { PROJECT_ID } from '@/dev/project';
+import { isAllowed, prepare } from './attempts';
+import { WHAT } from './what';
+import { WHO } from './who';
+
+const LINES = readFileSync('firestore.rules', 'utf8').split('\n');
+// The rules keep to one condition a line.
+const CONDITION = /(?<=^\s*(?:return|&&|allow .*?: if) ).*[^;[](?=;?$)/;
+const ATTEMPTS = [...WHAT, ...WHO];
+
+async function install(lines: string[]) {
+  const body = JSON.stringify({ rules: { files: [{ name: 'firestore.rules', content: lines.join('\n') }] } });
+  const response = await fetch(
+    `http://${LOOPBACK}:${PORTS.firestore}/emulator/v1/projects/${PROJECT_ID}:securityRules`,
+    { method: 'PUT', body },
+  );
+  if (!response.ok) throw new Error(await response.text());
+}
+
+async function firstLetThrough(index: number) {
+  const block = LINES.slice(0, index).findLast((line) => line.includes('match /'));
+  const likeliestFirst = sortBy(ATTEMPTS, [({ collection }) => !block.includes(`/${collection.split('/')[0]}/`)]);
+  for (const attempt of likeliestFirst) if (!attempt.allowed && (await isAllowed(attempt))) return attempt;
+  return null;
+}
+
+async function main() {
+  const conditions = [...LINES.entries()].filter(([, line]) => CONDITION.test(line));
+  let unnoticed = 0;
+  for (const [index, line] of conditions) {
+    await Promise.all([install(LINES.with(index, line.replace(CONDITION, 'true'))), prepare(ATTEMPTS)]);
+    const caught = await firstLetThrough(index);
+    if (!caught) unnoticed++;
+    console.log(
+      `line ${index + 1}: ${caught ? `caught by ${caught.collection}, ${caught.name}` : `UNNOTICED ${line.trim()}`}`,
+    );
+  }
+  console.log(
+    `${conditions.length - unnoticed} of ${conditions.length} weakened conditions fail one of ${ATTEMPTS.length} checks.`,
+  );
+  process.exitCode = unnoticed > 0 ? 1 : 0;
+}
+
+void main().finally(() => install(LINES));
