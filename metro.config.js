@@ -3,7 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 const inside = (folder) => new RegExp(`^${path.join(__dirname, folder, path.sep).replace(/\W/g, '\\$&')}`);
-config.resolver.blockList = [config.resolver.blockList, inside('dist'), inside('test-results')].flat();
+config.resolver.blockList = [config.resolver.blockList, ['dist', 'street-data', 'test-results'].map(inside)].flat();
 
 if (process.env.ROOFWARD_ADAPTERS === 'dev') {
   const { chooseAdapter } = require('./dev/choose-adapter');

@@ -1,8 +1,8 @@
 import { context, type Plugin } from 'esbuild';
 import { CODEBASES, prepareCodebase } from '@/admin/release/function-bundles';
 import { chooseAdapter } from '@/dev/choose-adapter';
+import settings from '@/dev/emulator.settings.json';
 import { REGION } from '@/dev/project';
-import { ENVIRONMENTS, TEST_REGION } from '@/dev/sample/environments';
 import { onStop } from './processes';
 
 const standIns: Plugin = {
@@ -16,7 +16,7 @@ const standIns: Plugin = {
 
 /** Bundles the functions under `folder`, and again whenever their source changes. */
 export async function watchFunctions(folder: string) {
-  const target = { region: REGION, environmentIds: [...ENVIRONMENTS, TEST_REGION].map(({ id }) => id) };
+  const target = { region: REGION, environmentIds: settings.environments };
   for (const codebase of CODEBASES) {
     const bundler = await context({ ...(await prepareCodebase(codebase, folder, target)), plugins: [standIns] });
     onStop(() => bundler.dispose());

@@ -6,6 +6,7 @@ import { inOrder } from '@/domain/in-order';
 import type { Environment } from '@/domain/records/organisation';
 import type { Backend } from '@/services/backend';
 import { orGiveUp } from '@/services/failures';
+import { keepPhotosTidy } from '@/services/media/housekeeping';
 import { startDispatcher } from '@/services/sync/dispatcher';
 import { CACHE, openWorkspace, type Device, type Workspace } from '@/services/workspace';
 import { within } from '@/storage/device-storage';
@@ -47,6 +48,7 @@ export function createSession(backend: Backend, device: Device) {
     // A full disk leaves the older copy, which the next contact corrects.
     workspace.onClose(workspace.account.subscribe((changed) => void vault.set([ACCOUNT, changed]).catch(noop)));
     workspace.onClose(startDispatcher(workspace));
+    void keepPhotosTidy(workspace);
     state.setState({ workspace, barred: false });
     workspace.connect();
   }

@@ -14,7 +14,7 @@ const SERVER_ONLY = [
   'media',
   'media/key/chunks',
   'channels',
-  'channels/incidents_known/claims',
+  'channels/incidents_known/pushClaims',
   'environments',
   'unheardOf',
 ];
