@@ -18,7 +18,11 @@ const standIns: Plugin = {
 export async function watchFunctions(folder: string) {
   const target = { region: REGION, environmentIds: settings.environments };
   for (const codebase of CODEBASES) {
-    const bundler = await context({ ...(await prepareCodebase(codebase, folder, target)), plugins: [standIns] });
+    const entry = codebase.name === 'core' ? 'dev/bare-write.ts' : codebase.entry;
+    const bundler = await context({
+      ...(await prepareCodebase({ ...codebase, entry }, folder, target)),
+      plugins: [standIns],
+    });
     onStop(() => bundler.dispose());
     await bundler.rebuild();
     await bundler.watch();

@@ -8,8 +8,8 @@ import { WHAT } from './what';
 import { WHO } from './who';
 
 const LINES = readFileSync('firestore.rules', 'utf8').split('\n');
-// The rules keep to one condition a line.
-const CONDITION = /(?<=^\s*(?:return|&&|allow .*?: if) ).*[^;[](?=;?$)/;
+// The rules keep to one condition a line. Two functions return a path and the data instead.
+const CONDITION = /(?<=^\s*(?:return|&&|allow .*?: if) )(?!\/|request.resource.data;).*[^;[](?=;?$)/;
 const ATTEMPTS = [...WHAT, ...WHO];
 
 async function install(lines: string[]) {
@@ -23,7 +23,10 @@ async function install(lines: string[]) {
 
 async function firstLetThrough(index: number) {
   const block = LINES.slice(0, index).findLast((line) => line.includes('match /'));
-  const likeliestFirst = sortBy(ATTEMPTS, [({ collection }) => !block.includes(`/${collection.split('/')[0]}/`)]);
+  const likeliestFirst = sortBy(ATTEMPTS, [
+    ({ collection }) => !block.includes(`/${collection.split('/')[0]}/`),
+    ({ name }) => /bare|delete/.test(name),
+  ]);
   for (const attempt of likeliestFirst) if (!attempt.allowed && (await isAllowed(attempt))) return attempt;
   return null;
 }
