@@ -1,20 +1,69 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import { AccountActions } from '@/components/dashboard/AccountActions';
+import { EndingNext } from '@/components/dashboard/EndingNext';
+import { FilterChips } from '@/components/dashboard/FilterChips';
+import { HeaderCard } from '@/components/dashboard/HeaderCard';
+import { InventoryHeading } from '@/components/dashboard/InventoryHeading';
+import { SearchBar } from '@/components/dashboard/SearchBar';
+import { Tiles } from '@/components/dashboard/Tiles';
+import { InventoryRow } from '@/components/inventory/InventoryRow';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
+import { Stack } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
-import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { KIND_LOOKS } from '@/constants/icons';
-import { useMirror } from '@/hooks/use-mirror';
-import { useRecords } from '@/hooks/use-records';
-
-const { icon, tone } = KIND_LOOKS.inventory;
+import { NO_FILTERS } from '@/domain/inventory/overview';
+import { useInventoryList } from '@/hooks/inventory/use-inventory-list';
+import { useAccount } from '@/hooks/use-account';
+import { useGo } from '@/hooks/use-go';
 
 export function DashboardScreen() {
+  const go = useGo();
+  const { canAssign } = useAccount().user;
+  const list = useInventoryList();
+  const searching = list.search !== null;
+  // A tap on the tab brings the account back from anywhere in a long list.
+  const scroller = useRef(null);
+  useScrollToTop(scroller);
+
+  const noMatch: EmptyStateProps = {
+    icon: 'magnify',
+    title: 'Nothing matches',
+    message: 'Try another name, or fewer filters.',
+    action: { label: 'Show all inventory', variant: 'outlined', onPress: list.showAll },
+  };
+  const noInventory: EmptyStateProps = {
+    icon: 'bed',
+    title: 'No inventory yet',
+    message: `${canAssign ? 'Add' : 'A coordinator can add'} the shelters that your team places people in.`,
+    action: canAssign ? { label: 'Add a shelter', icon: 'plus', onPress: () => go.to('InventoryForm') } : undefined,
+  };
+  const overview = (
+    <>
+      <HeaderCard />
+      <Tiles onBedsFree={() => list.setFilters({ ...NO_FILTERS, hasSpace: true, kind: 'shelter_bed' })} />
+      <AccountActions />
+      <EndingNext />
+      <Stack gap="hair">
+        <InventoryHeading list={list} />
+        <FilterChips list={list} />
+      </Stack>
+    </>
+  );
+
   return (
-    <Screen tab title="Dashboard" scrolls={false}>
+    <Screen tab scrolls={false}>
+      {searching && <SearchBar list={list} />}
       <List
-        items={useRecords('inventory')}
-        source={useMirror('inventory')}
-        empty={{ icon, title: 'No inventory yet' }}
-        renderItem={(item) => <Row icon={icon} tone={tone} stripe={tone} title={item.name} />}
+        // Each view starts from its top.
+        key={String(searching)}
+        ref={scroller}
+        items={list.items}
+        // Offline, a search still runs over the whole of this phone's copy.
+        source={list.narrowed && list.source.status === 'offline' ? undefined : list.source}
+        header={searching ? <InventoryHeading list={list} /> : overview}
+        empty={list.narrowed ? noMatch : noInventory}
+        renderItem={(item) => <InventoryRow item={item} />}
       />
     </Screen>
   );

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useWorkspace } from '@/context/session';
+import { useToast } from '@/context/toast';
+import { changedFields, compareEdits, draftOf, itemForm } from '@/domain/inventory/editing';
+import { describeField, type FieldName } from '@/domain/inventory/facts';
+import type { InventoryFields, InventoryItem } from '@/domain/records/shelter';
+import { Refusal } from '@/domain/refusal';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { useFormat } from '@/hooks/use-format';
+import { useGo } from '@/hooks/use-go';
+import { newId } from '@/services/ids';
+import { performAction } from '@/services/placement/perform';
+
+export function useItemForm(item: InventoryItem | undefined) {
+  const workspace = useWorkspace();
+  const go = useGo();
+  const toast = useToast();
+  const { clock } = useFormat();
+  const [{ opened, inventoryId }] = useState(() => ({ opened: item, inventoryId: item?.id ?? newId() }));
+  // The version that this edit is made against.
+  const [base, setBase] = useState(item);
+  const [stale, setStale] = useState(false);
+
+  const draft = useDraftForm({
+    key: `inventory/${item?.id ?? 'new'}`,
+    schema: itemForm,
+    initial: draftOf(item),
+    save: (values): Promise<void> => save(values),
+  });
+
+  /** Brings a colleague's edit into the form around what was typed, so that the next Save goes through. */
+  function catchUp(latest: InventoryItem) {
+    const { adopted, clashing } = compareEdits(draftOf(base), draft.form.getValues(), latest);
+    for (const name of adopted) draft.form.setValue(name, latest[name]);
+    for (const name of clashing) {
+      draft.form.setError(name, { message: `Someone else set this to: ${describeField(latest, name, clock)}` });
+    }
+    setBase(latest);
+  }
+
+  function point(error: unknown): never {
+    if (!(error instanceof Refusal)) throw error;
+    const latest = workspace.store.inventory.get(inventoryId);
+    setStale(error.reason === 'stale');
+    if (error.reason === 'stale' && latest) catchUp(latest);
+    if (error.facts.field) draft.form.setError(error.facts.field as FieldName, { message: error.message });
+    throw error;
+  }
+
+  async function save(values: InventoryFields) {
+    setStale(false);
+    const fields = base ? changedFields(base, values) : values;
+    if (Object.keys(fields).length > 0) {
+      await performAction(workspace, 'saveInventory', { inventoryId, rev: base?.rev ?? null, fields }).catch(point);
+      toast({ message: item ? 'Changes saved' : 'Added to inventory' });
+    }
+    if (item) go.back();
+    else go.replace('InventoryItem', { id: inventoryId });
+  }
+
+  function discard() {
+    draft.discard();
+    setBase(opened);
+  }
+
+  return { ...draft, stale, discard };
+}
