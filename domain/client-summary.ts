@@ -1,9 +1,8 @@
 import { upperFirst } from 'es-toolkit';
 import type { Format } from './format';
+import { dotted } from './place-words';
 import type { Client } from './records/people';
 
 /** "Born 1979 · seen 20 min ago". */
 export const bornAndSeen = ({ birthYear, lastSeen }: Client, format: Format) =>
-  upperFirst(
-    [birthYear && `born ${birthYear}`, lastSeen && `seen ${format.ago(lastSeen.at)}`].filter(Boolean).join(' · '),
-  );
+  upperFirst(dotted(birthYear !== null && `born ${birthYear}`, lastSeen && `seen ${format.ago(lastSeen.at)}`));

@@ -1,20 +1,47 @@
+import { ClientRow } from '@/components/clients/ClientRow';
+import { NO_MATCH, SEARCH_LABEL } from '@/components/clients/search-wording';
+import { Button } from '@/components/ui/Button';
+import { Stack } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
-import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { KIND_LOOKS } from '@/constants/icons';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { SPACE } from '@/constants/theme';
+import { counted } from '@/domain/format';
+import { useClientSearch } from '@/hooks/clients/use-client-search';
+import { useGo } from '@/hooks/use-go';
 import { useMirror } from '@/hooks/use-mirror';
 import { useRecords } from '@/hooks/use-records';
 
-const { icon, tone } = KIND_LOOKS.clients;
+const NOBODY_YET = {
+  icon: 'account-plus-outline',
+  tone: 'client',
+  title: 'No clients yet',
+  message: 'Tap New client when you meet someone. A first name or an alias is enough.',
+} as const;
 
 export function ClientsScreen() {
+  const go = useGo();
+  const { typed, type, answered, searching, clients, source, loadMore } = useClientSearch();
+  const { length } = useRecords('clients');
+  const soFar = useMirror('clients').status === 'loading' ? ' so far' : '';
   return (
-    <Screen tab title="Clients" scrolls={false}>
+    <Screen
+      tab
+      title="Clients"
+      subtitle={length > 0 ? counted(length, 'person', 'people') + soFar : undefined}
+      actions={<Button icon="plus" label="New client" onPress={() => go.to('ClientForm')} />}
+      scrolls={false}
+    >
+      <Stack style={{ paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.hair, marginBottom: SPACE.hair }}>
+        <SearchBox label={SEARCH_LABEL} value={typed} onChange={type} />
+      </Stack>
       <List
-        items={useRecords('clients')}
-        source={useMirror('clients')}
-        empty={{ icon, title: 'No clients yet' }}
-        renderItem={(item) => <Row icon={icon} tone={tone} stripe={tone} title={item.firstName || item.alias} />}
+        key={answered}
+        items={clients}
+        source={source}
+        empty={searching ? NO_MATCH : NOBODY_YET}
+        onEndReached={loadMore}
+        renderItem={(client) => <ClientRow client={client} onPress={() => go.to('Client', { id: client.id })} />}
       />
     </Screen>
   );

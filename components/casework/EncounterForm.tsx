@@ -1,0 +1,55 @@
+import { pick } from 'es-toolkit';
+import { useController } from 'react-hook-form';
+import { PositionPicker } from '@/components/map/PositionPicker';
+import { FormField } from '@/components/ui/FormField';
+import { useWorkspace } from '@/context/session';
+import { edit } from '@/domain/changes';
+import { encounterAt, encounterForm } from '@/domain/client-forms';
+import { channelOf } from '@/domain/records/chat';
+import { clientName, type Encounter } from '@/domain/records/people';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { useGo } from '@/hooks/use-go';
+import { newId } from '@/services/ids';
+import { bound } from './bound';
+import { FormScreen } from './FormScreen';
+import type { EntryFormProps } from './props';
+
+/** Once it is saved, only an encounter's note can change. */
+export function EncounterForm({ client, editing }: EntryFormProps<Encounter>) {
+  const go = useGo();
+  const { outbox, clock } = useWorkspace();
+  const draft = useDraftForm({
+    key: `encounter/${client.id}/${editing?.id ?? 'new'}`,
+    schema: encounterForm,
+    initial: { note: editing?.note ?? '', place: editing ? pick(editing, ['lat', 'lng', 'accuracy']) : null },
+    async save({ note, place }) {
+      const id = newId();
+      await outbox.save(
+        editing
+          ? edit('encounters', editing, { note })
+          : encounterAt(place, id, { clientId: client.id, at: clock.now(), note }),
+      );
+      if (editing) go.back();
+      else go.replace('Chat', { channel: channelOf('encounters', id) });
+    },
+  });
+  const place = bound(useController({ control: draft.control, name: 'place' }));
+  return (
+    <FormScreen
+      title={editing ? 'Edit encounter' : 'New encounter'}
+      subtitle={clientName(client)}
+      saveLabel="Save encounter"
+      draft={draft}
+    >
+      {!editing && <PositionPicker label="Where you met" kind="clients" {...place} />}
+      <FormField
+        control={draft.control}
+        name="note"
+        label="Note"
+        aside="Optional"
+        placeholder="How were they? What did they ask for?"
+        multiline
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import { FormField } from '@/components/ui/FormField';
+import { useWorkspace } from '@/context/session';
+import { creation, edit } from '@/domain/changes';
+import { noteForm } from '@/domain/client-forms';
+import { LIMITS } from '@/domain/limits';
+import { clientName, type CaseNote } from '@/domain/records/people';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { useGo } from '@/hooks/use-go';
+import { newId } from '@/services/ids';
+import { FormScreen } from './FormScreen';
+import type { EntryFormProps } from './props';
+
+export function NoteForm({ client, editing }: EntryFormProps<CaseNote>) {
+  const go = useGo();
+  const { outbox } = useWorkspace();
+  const draft = useDraftForm({
+    key: `note/${client.id}/${editing?.id ?? 'new'}`,
+    schema: noteForm,
+    initial: { body: editing?.body ?? '' },
+    async save(fields) {
+      await outbox.save(
+        editing ? edit('notes', editing, fields) : creation('notes', newId(), { ...fields, clientId: client.id }),
+      );
+      go.back();
+    },
+  });
+  return (
+    <FormScreen
+      title={editing ? 'Edit case note' : 'New case note'}
+      subtitle={clientName(client)}
+      saveLabel="Save note"
+      draft={draft}
+    >
+      <FormField
+        control={draft.control}
+        name="body"
+        label="Note"
+        placeholder="What happened, and what comes next?"
+        hint="Everyone on your team can read this."
+        limit={LIMITS.note}
+        multiline
+        autoFocus
+        style={{ minHeight: 200, maxHeight: 260 }}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,89 @@
+import { SyncBadge } from '@/components/sync/SyncBadge';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Inline } from '@/components/ui/Layout';
+import { List } from '@/components/ui/List';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useWorkspace } from '@/context/session';
+import type { ServiceRecord } from '@/domain/records/people';
+import { monthOf } from '@/domain/service-use';
+import { useServiceHistory } from '@/hooks/clients/use-service-history';
+import { useFormat } from '@/hooks/use-format';
+import { useGo } from '@/hooks/use-go';
+import { useRecords, useStaffName } from '@/hooks/use-records';
+import type { Local } from '@/services/sync/table';
+import type { TabProps } from './props';
+import { SERVICE_ICON, serviceIcon } from './service-options';
+import { inAll, ServiceChart } from './ServiceChart';
+
+function ServiceRow({ service }: { service: Local<ServiceRecord> }) {
+  const { id, clientId, serviceType, quantity, date, notes, sync } = service;
+  const go = useGo();
+  const mine = service.ownerId === useWorkspace().userId;
+  return (
+    <Row
+      stripe="primary"
+      icon={serviceIcon(useRecords('serviceTypes'), serviceType)}
+      title={`${serviceType} × ${quantity.toLocaleString('en')}`}
+      detail={`${useFormat().day(date)} · ${useStaffName(service.createdBy)}`}
+      action={
+        mine && (
+          <IconButton
+            icon="pencil-outline"
+            colour="muted"
+            label="Edit service"
+            onPress={() => go.to('ServiceForm', { clientId, id })}
+          />
+        )
+      }
+    >
+      {notes !== '' && (
+        <Text variant="secondary" colour="ink">
+          {notes}
+        </Text>
+      )}
+      {sync && (
+        <Inline>
+          <SyncBadge sync={sync} />
+        </Inline>
+      )}
+    </Row>
+  );
+}
+
+export function ServicesTab({ client: { id: clientId }, header }: TabProps) {
+  const go = useGo();
+  const format = useFormat();
+  const history = useServiceHistory(clientId);
+  const { records, chart, totalIn, status } = history;
+  return (
+    <List
+      items={records}
+      source={history}
+      onEndReached={history.loadMore}
+      header={
+        <>
+          {header}
+          <Button
+            variant="outlined"
+            icon="plus"
+            label="Log service"
+            onPress={() => go.to('ServiceForm', { clientId })}
+          />
+          {chart && records.length > 0 && <ServiceChart {...chart} current={status === 'live'} />}
+        </>
+      }
+      empty={{
+        icon: SERVICE_ICON,
+        title: 'No services yet',
+        message: 'Log meals, blankets and other help as you give it.',
+      }}
+      sectionOf={({ date }) => {
+        const total = totalIn(monthOf(date));
+        return { title: format.month(date), aside: total === null ? undefined : inAll(total) };
+      }}
+      renderItem={(service) => <ServiceRow service={service} />}
+    />
+  );
+}
