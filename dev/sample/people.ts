@@ -2,6 +2,7 @@ import { LOGINS } from '@/dev/logins';
 import { DAY, MINUTE } from '@/domain/local-time';
 import { channelOf } from '@/domain/records/chat';
 import type { Need } from '@/domain/records/people';
+import { fold } from '@/domain/search-text';
 import type { MemoryRegion } from './memory-region';
 import { isInRiver, spot } from './town';
 
@@ -57,14 +58,14 @@ export function addPeople(region: MemoryRegion, now: number) {
 
   for (const [index, person] of people.entries()) {
     const [firstName = '', alias = ''] = person.name.split('/');
-    const clientId = (firstName || alias).normalize('NFD').replace(/\W/g, '').toLowerCase();
+    const clientId = fold(firstName || alias);
     const {
       age = 26 + ((index * 7) % 41),
       needs = [],
       description = LOOKS[index % LOOKS.length] ?? '',
     } = FURTHER[clientId] ?? {};
     const by = staff[index % staff.length]?.id ?? '';
-    const metAt = now - (20 + index) * DAY;
+    const metAt = now - (170 - 2 * index) * DAY;
     const birthYear = firstName ? new Date(now).getFullYear() - age : null;
     region.create('clients', clientId, { firstName, alias, birthYear, description }, by, metAt);
     region.create(
