@@ -3,24 +3,32 @@ import { Refusal } from '@/domain/refusal';
 import type { Courier } from '@/services/sync/courier';
 import { isFinal, stamped } from '@/services/sync/record-courier';
 
-function rethrow(error: unknown): never {
-  throw isFinal(error) ? new Refusal('not-allowed', 'This chat is no longer available.') : error;
-}
-
 export const messageCourier: Courier = {
   lane: 'chat',
   maxRetries: 5,
-  async send({ server, connection }, { fields }) {
+  async send({ server, connection, store, userId }, { fields }) {
+    // The listener may have brought the message even though its reply was lost.
+    const arrived = store.messages
+      .all()
+      .find(({ key, senderId, sync }) => key === fields.key && senderId === userId && !sync);
+    if (arrived) return arrived.id;
     const messages = collection(server.direct, `channels/${fields.channel}/messages`);
-    const sent = addDoc(messages, { ...stamped(fields), sentAt: serverTimestamp() });
-    return (await connection.attempt(sent).catch(rethrow)).id;
+    try {
+      return (await connection.attempt(addDoc(messages, { ...stamped(fields), sentAt: serverTimestamp() }))).id;
+    } catch (error) {
+      throw isFinal(error) ? new Refusal('not-allowed', 'This chat is no longer available.') : error;
+    }
   },
 };
 
 export const followCourier: Courier = {
   lane: 'chat',
   async send({ server, connection }, { recordId, fields }) {
-    const sent = setDoc(doc(server.direct, 'chatFollows', recordId), stamped(fields), { merge: true });
-    await connection.attempt(sent).catch(rethrow);
+    try {
+      await connection.attempt(setDoc(doc(server.direct, 'chatFollows', recordId), stamped(fields), { merge: true }));
+    } catch (error) {
+      // A true refusal means that the chat is gone, which leaves nothing to follow and nothing to tell the user.
+      if (!isFinal(error) || !(await connection.check())) throw error;
+    }
   },
 };

@@ -1,0 +1,32 @@
+import { groupBy } from 'es-toolkit';
+import { EntryCard } from '@/components/sync/EntryCard';
+import { List } from '@/components/ui/List';
+import { Screen } from '@/components/ui/Screen';
+import { useGo } from '@/hooks/use-go';
+import { useOutbox } from '@/hooks/use-outbox';
+
+const TITLES = { conflict: 'Changed elsewhere', failed: 'Not sent', waiting: 'Waiting to send' };
+const NEEDIEST_FIRST = ['conflict', 'failed', 'waiting'] as const;
+
+export function UnsentScreen() {
+  const go = useGo();
+  const groups = groupBy(useOutbox(), ({ state }) => state);
+  return (
+    <Screen title="Unsent work" subtitle="Kept on this phone until it is sent" scrolls={false}>
+      <List
+        cards
+        items={NEEDIEST_FIRST.flatMap((state) => groups[state] ?? [])}
+        sectionOf={({ state }) => ({ title: TITLES[state], aside: groups[state].length })}
+        // Without the key, a recycled card could carry an open "Discard?" over to another entry.
+        renderItem={(entry) => <EntryCard key={entry.id} entry={entry} />}
+        empty={{
+          icon: 'cloud-check-outline',
+          tone: 'good',
+          title: 'Nothing left to send',
+          message: 'Work that you save with no signal waits here, and goes out by itself when you are back online.',
+          action: { label: 'Go back', variant: 'outlined', onPress: go.back },
+        }}
+      />
+    </Screen>
+  );
+}
