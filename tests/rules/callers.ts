@@ -4,8 +4,8 @@ import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/fi
 import { LOOPBACK, PORTS } from '@/dev/local';
 import { PROJECT_ID } from '@/dev/project';
 
-/** A named database, as every environment is. */
-export const HOME = 'rules-home';
+/** A named database, as every environment is. Only in `(default)` can the emulator's rules be swapped as it runs. */
+export const HOME = process.argv[1].endsWith('weaken.ts') ? '(default)' : 'rules-home';
 const SIGNED_IN_AT = Date.parse('2027-01-01');
 
 const member = { active: true, environmentId: HOME, role: 'worker', canAssign: false, displayName: 'Someone' };

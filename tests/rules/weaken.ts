@@ -3,6 +3,9 @@ import { readFileSync } from 'node:fs';
 import { sortBy } from 'es-toolkit';
 import { LOOPBACK, PORTS } from '@/dev/local';
 import { PROJECT_ID } from '@/dev/project';
+import { ENVIRONMENTS } from '@/dev/sample/environments';
+import { storeEnvironment } from '@/dev/sample/store';
+import { emptyDatabase } from '@/tests/support/region';
 import { isAllowed, prepare } from './attempts';
 import { WHAT } from './what';
 import { WHO } from './who';
@@ -48,4 +51,7 @@ async function main() {
   process.exitCode = unnoticed > 0 ? 1 : 0;
 }
 
-void main().finally(() => install(LINES));
+void main().finally(async () => {
+  await emptyDatabase('(default)');
+  await Promise.all([install(LINES), ...ENVIRONMENTS.map(storeEnvironment)]);
+});

@@ -15,7 +15,6 @@ const SERVER_ONLY = [
   'media/key/chunks',
   'channels',
   'channels/incidents_known/pushClaims',
-  'environments',
   'unheardOf',
 ];
 
@@ -46,7 +45,7 @@ function attemptsBy(caller: string): Attempt[] {
   for (const collection of PRIVATE) addPlain(collection, { read: isOwner });
   for (const collection of SERVER_ONLY) addPlain(collection);
   addPlain('environments', { read: true, database: '(default)' });
-  addPlain('clients', { database: '(default)' });
+  for (const collection of ['environments', 'clients']) addPlain(collection, { database: 'rules-elsewhere' });
 
   for (const kind in OWNED) {
     add(kind, 'create', isMember, creating(kind, caller));
