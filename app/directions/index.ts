@@ -1,3 +1,6 @@
 import type { Feature } from '@/app/feature';
+import { DirectionsScreen } from './DirectionsScreen';
 
-export const directions: Feature = { screens: {} };
+export const directions: Feature = {
+  screens: { Directions: { path: 'directions/:kind/:id', load: () => DirectionsScreen } },
+};

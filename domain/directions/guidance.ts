@@ -75,9 +75,11 @@ export function guideAlong(course: Course, progress: Progress, here: Position): 
   };
 }
 
+export const wholeMinutes = (seconds: number) => Math.max(1, Math.round(seconds / 60));
+
 /** "8 min", "1 h 25 min". */
 export function travelTime(seconds: number) {
-  const minutes = Math.max(1, Math.round(seconds / 60));
+  const minutes = wholeMinutes(seconds);
   const parts = [minutes >= 60 && `${Math.floor(minutes / 60)} h`, minutes % 60 > 0 && `${minutes % 60} min`];
   return parts.filter(Boolean).join(' ');
 }
