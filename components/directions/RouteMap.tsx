@@ -37,7 +37,7 @@ export function RouteMap({ journey, destination }: { journey: Journey; destinati
       />
       {routable && (
         <View style={styles.modes}>
-          <Segments options={TRAVEL_MODES} value={mode} onChange={setMode} />
+          <Segments options={TRAVEL_MODES} value={mode} onChange={(chosen) => setMode(chosen)} />
         </View>
       )}
       {travelling && (
