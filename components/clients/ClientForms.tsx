@@ -3,6 +3,7 @@ import { FormProvider, useController } from 'react-hook-form';
 import { bound } from '@/components/casework/bound';
 import { FormScreen } from '@/components/casework/FormScreen';
 import { PositionPicker } from '@/components/map/PositionPicker';
+import { Notice } from '@/components/ui/Notice';
 import { useWorkspace } from '@/context/session';
 import { edit } from '@/domain/changes';
 import { clientForm, firstMeeting, newClientForm } from '@/domain/client-forms';
