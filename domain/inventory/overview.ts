@@ -18,7 +18,7 @@ export const NO_FILTERS: Filters = { openNow: false, hasSpace: false, kind: null
 // A changed record is a new object, so each placement folds one name again and not every name.
 const folded = new WeakMap<InventoryItem, string>();
 
-function wordsOf(item: InventoryItem) {
+export function wordsOf(item: InventoryItem) {
   const known = folded.get(item);
   if (known !== undefined) return known;
   const words = fold(`${item.name} ${item.address ?? ''}`);

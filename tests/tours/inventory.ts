@@ -1,13 +1,13 @@
 import { addPeople } from '@/dev/sample/people';
 import { addPlacements } from '@/dev/sample/placements';
 import { riverCountyShelters } from '@/dev/sample/shelters';
-import { addDays } from '@/domain/local-time';
 import { button, cutServer, field, openTab, shown, travelTo } from '@/tests/support/browser';
-import { addStay, MONDAY, monday } from '@/tests/support/inventory';
+import { addStay } from '@/tests/support/inventory';
 import { freshRegion, TEAM } from '@/tests/support/region';
 import type { Tour } from '@/tests/support/tours';
+import { at, dateOf } from '@/tests/support/week';
 
-const EVENING = monday('19:40');
+const EVENING = at('Mon 19:40');
 const LONG_NAME = 'Sisters of Providence Emergency Cold-Weather Overflow Shelter for Women and Families, East Annexe';
 
 function fill(region) {
@@ -18,14 +18,14 @@ function fill(region) {
   addPlacements(region, +EVENING);
   addStay(region, 'nadia', 'alder-womens', EVENING);
   const late = addStay(region, 'joe', 'harbor-house', EVENING);
-  region.put('reservations', late, { decidedAt: +monday('19:40') - 86_400_000 });
+  region.put('reservations', late, { decidedAt: +at('Sun 19:40') });
   const change = (inventoryId, first, last, delta) =>
     region.act(TEAM.coordinator, EVENING, 'addCapacityChange', {
       inventoryId,
-      change: { from: addDays(MONDAY, first), to: addDays(MONDAY, last), delta },
+      change: { from: dateOf(first), to: dateOf(last), delta },
     });
-  change('foundry-mission', 0, 4, -3);
-  change('harbor-house', 2, 4, 15);
+  change('foundry-mission', 'Mon', 'Fri', -3);
+  change('harbor-house', 'Wed', 'Fri', 15);
   // Only these kinds are on show, and the others would each set off a trigger.
   for (const path of region.documents.keys())
     if (/^(encounters|needsReports)\//.test(path)) region.documents.delete(path);
