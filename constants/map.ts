@@ -1,12 +1,16 @@
+import type { Encampment } from '@/domain/records/places';
+import type { Look } from './icons';
+
 export const ZOOM = { widest: 3, district: 13, streets: 15, blocks: 16, close: 17, closest: 19 } as const;
 
 export const MAP = {
-  /** With the location dot, the chosen pin and a dropped one. */
-  mostMarkers: 200,
+  /** With the location dot, the chosen pin and a dropped one, that makes 200 markers. */
+  mostGroups: 197,
   /** Pins closer than this many points share a marker. */
   clusterRadius: 52,
   /** The room kept between the edge of the view and what the camera was asked to show. */
   margin: 64,
+  clearOfButtons: 108,
   /** The rest are in milliseconds. */
   glide: 300,
   /** How long a phone's map keeps photographing a new marker, so that it catches the icon. */
@@ -34,3 +38,15 @@ const dark: typeof light = {
 /** The ground stays quiet, so that only pins have strong colour. */
 export const GROUNDS = { light, dark };
 export type Ground = typeof light;
+
+export const CAMP_LOOKS: Record<Encampment['status'], Look> = {
+  active: { label: 'Active', icon: 'tent', tone: 'encampment' },
+  cleared: { label: 'Cleared', icon: 'map-marker-off-outline', tone: 'muted' },
+};
+
+export const DETAIL_OF = { clients: 'ClientDetail', encampments: 'Encampment', incidents: 'Incident' } as const;
+
+export const SITE_PROMPTS = {
+  encampments: { name: 'What the team calls it', description: 'How many tents, and the best way in' },
+  incidents: { name: 'A few words, or leave it to the type', description: 'What happened, and what is needed' },
+};

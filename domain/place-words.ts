@@ -1,4 +1,6 @@
 import type { Format } from './format';
+import { metresBetween } from './geo';
+import type { Position } from './records/fields';
 
 export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
 
@@ -7,3 +9,6 @@ const FINEST_METRES = 5;
 
 export const precision = (accuracy: number | null, format: Format) =>
   accuracy === null ? 'Placed by hand' : `Within ${format.distance(Math.max(accuracy, FINEST_METRES))}`;
+
+export const away = (from: Position | null | undefined, to: Position | null, format: Format) =>
+  from && to && format.distance(Math.max(metresBetween(from, to), FINEST_METRES));

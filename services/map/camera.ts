@@ -1,6 +1,6 @@
 import { MAP, ZOOM } from '@/constants/map';
 import type { Position } from '@/domain/records/fields';
-import { cameraFitting, cameraRevealing, type Camera, type Viewport } from '@/domain/viewport';
+import { cameraFitting, cameraRevealing, offsetOf, type Camera, type Viewport } from '@/domain/viewport';
 
 /** Where the camera should go from where it is. A map works this out when it is ready, and knows its size. */
 export type Aim = (from: Viewport) => Camera;
@@ -17,9 +17,21 @@ export const cameraControls = (aim: (next: Aim) => void) => ({
     });
   },
 
-  /** Moves only as far as it takes to show a position above something that is `covered` points high. */
+  /** Goes close enough to draw a cluster's pins apart, and always at least one step. */
+  spread: (positions: readonly Position[]) =>
+    aim((from) => {
+      const { centre, zoom } = cameraFitting(from, positions, MAP.clearOfButtons);
+      return { centre, zoom: Math.min(Math.max(zoom, from.zoom + 1), ZOOM.closest) };
+    }),
+
+  /** Shows a position above something that is `covered` points high. If it is in view, the map moves no more than it must. */
   reveal: (position: Position, covered = 0) =>
-    aim((from) => cameraRevealing(from, position, 1.5 * MAP.margin, covered)),
+    aim((from) => {
+      const { x, y } = offsetOf(from, position);
+      const inView = Math.abs(x) < from.width / 2 + MAP.margin && Math.abs(y) < from.height / 2 + 2 * MAP.margin;
+      const near = inView ? from : { ...from, centre: position, zoom: Math.max(from.zoom, ZOOM.blocks) };
+      return cameraRevealing(near, position, MAP.clearOfButtons, covered);
+    }),
 });
 
 export type MapCamera = ReturnType<typeof cameraControls>;

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { RecordPhotos } from '@/components/media/RecordPhotos';
+import { SyncBadge } from '@/components/sync/SyncBadge';
+import { Button, ButtonRow, type ButtonProps } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Inline } from '@/components/ui/Layout';
+import { Rows } from '@/components/ui/Rows';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { KIND_LOOKS } from '@/constants/icons';
+import { SPACE } from '@/constants/theme';
+import { useWorkspace } from '@/context/session';
+import { dotted } from '@/domain/place-words';
+import { useFormat } from '@/hooks/use-format';
+import { useGo } from '@/hooks/use-go';
+import { useRecords } from '@/hooks/use-records';
+import { placeOf, type Mapped } from '@/services/map/place';
+import { Coordinates } from './Coordinates';
+
+const FORM_OF = { clients: 'ClientForm', encampments: 'EncampmentForm', incidents: 'IncidentForm' } as const;
+
+interface Props {
+  record: Mapped;
+  /** When its position was taken. */
+  when?: string;
+  /** Beside Directions. */
+  buttons: ButtonProps[];
+  /** A Row above the coordinates. */
+  fact?: ReactNode;
+  footer?: ReactNode;
+  /** Linked records. */
+  children: ReactNode;
+}
+
+/** The detail screen of a client, a camp or an incident. */
+export function PlaceDetail({ record, when, buttons, fact, footer, children }: Props) {
+  const go = useGo();
+  const format = useFormat();
+  const isMine = useWorkspace().userId === record.ownerId;
+  const { kind, id, name, description, position, accuracy, status, news, sync } = placeOf(
+    record,
+    useRecords('incidentTypes'),
+  );
+  const { label } = KIND_LOOKS[kind];
+  const showOnMap = () => go.backTo('Tabs', { screen: 'Map', params: { kind, id } });
+  return (
+    <Screen
+      title={name}
+      subtitle={dotted(label, status ?? `${news.verb} ${format.ago(news.at)}`)}
+      footer={footer}
+      actions={
+        <Inline gap="none" style={{ marginRight: -SPACE.medium }}>
+          {position && (
+            <IconButton icon="map-marker-radius-outline" label="Show on map" colour="primary" onPress={showOnMap} />
+          )}
+          {isMine && (
+            <IconButton
+              icon="pencil-outline"
+              label={`Edit ${label.toLowerCase()}`}
+              colour="primary"
+              onPress={() => go.to(FORM_OF[kind], { id })}
+            />
+          )}
+        </Inline>
+      }
+    >
+      {sync && (
+        <Inline>
+          <SyncBadge sync={sync} />
+          <Text variant="secondary">Saved on this phone</Text>
+        </Inline>
+      )}
+      <RecordPhotos parentKind={kind} parentId={id} />
+      {description ? <Text selectable>{description}</Text> : null}
+      <ButtonRow>
+        {position && <Button icon="directions" label="Directions" onPress={() => go.to('Directions', { kind, id })} />}
+        {buttons.map((button) => (
+          <Button key={button.label} variant="outlined" {...button} />
+        ))}
+      </ButtonRow>
+      <Rows>
+        {fact}
+        {position && <Coordinates position={position} accuracy={accuracy} when={when} />}
+      </Rows>
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { Notice } from '@/components/ui/Notice';
+import { usePinSource } from '@/hooks/places/use-pin-source';
+import { usePosition } from '@/hooks/use-position';
+import { useRecords } from '@/hooks/use-records';
+import { LocationOff } from './LocationOff';
+
+/** Why the map may be missing something. */
+export function MapNotices() {
+  const location = usePosition();
+  const { status, retry } = usePinSource();
+  const sites = useRecords('encampments').length + useRecords('incidents').length;
+  return (
+    <>
+      <SyncBanner />
+      {location.status === 'off' && <LocationOff onPress={location.retry} />}
+      {status === 'failed' && <Notice title="Some pins did not load" detail="Tap to retry." onPress={retry} />}
+      {status === 'loading' && sites === 0 && (
+        <Notice tone="muted" icon="cloud-download-outline" title="Loading pins…" />
+      )}
+      {status === 'live' && sites === 0 && (
+        <Notice
+          tone="primary"
+          icon="gesture-tap"
+          title="Tap the map to add an encampment"
+          detail="Use + to report an incident."
+        />
+      )}
+    </>
+  );
+}

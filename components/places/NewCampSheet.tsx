@@ -1,0 +1,65 @@
+import { Button } from '@/components/ui/Button';
+import { FormField } from '@/components/ui/FormField';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { SITE_PROMPTS } from '@/constants/map';
+import { useWorkspace } from '@/context/session';
+import { creation } from '@/domain/changes';
+import { coordinates } from '@/domain/format';
+import { LIMITS } from '@/domain/limits';
+import { handPlaced } from '@/domain/placed';
+import type { Position } from '@/domain/records/fields';
+import { campWords } from '@/domain/site-forms';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { newId } from '@/services/ids';
+
+interface Props {
+  position: Position;
+  onSaved(id: string): void;
+  onClose(): void;
+}
+
+function NewCampForm({ position, onSaved, onClose }: Props) {
+  const { outbox } = useWorkspace();
+  const { control, submit, busy, error } = useDraftForm({
+    // The words outlast the sheet, so a pin that missed can be dropped again.
+    key: 'encampments/on-map',
+    schema: campWords,
+    initial: { name: '', description: '' },
+    async save(words) {
+      const id = newId();
+      await outbox.save(creation('encampments', id, { ...words, ...handPlaced(position) }));
+      onClose();
+      onSaved(id);
+    },
+  });
+  const prompts = SITE_PROMPTS.encampments;
+  return (
+    <>
+      <FormField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder={prompts.name}
+        autoCapitalize="words"
+        limit={LIMITS.name}
+      />
+      <FormField
+        control={control}
+        name="description"
+        label="Description"
+        aside="Optional"
+        placeholder={prompts.description}
+        multiline
+      />
+      <Notice title={error} />
+      <Button label="Save encampment" busy={busy} onPress={submit} />
+    </>
+  );
+}
+
+export const NewCampSheet = (props: Props) => (
+  <Sheet title="New encampment here" subtitle={coordinates(props.position)} onClose={props.onClose}>
+    <NewCampForm {...props} />
+  </Sheet>
+);

@@ -1,0 +1,105 @@
+import type { Position } from './records/fields';
+import type { Bounds } from './viewport';
+
+export const PIN_KINDS = ['clients', 'encampments', 'incidents'] as const;
+export type PinKind = (typeof PIN_KINDS)[number];
+
+export interface PinKey {
+  kind: PinKind;
+  id: string;
+}
+export type Pin = PinKey & Position;
+
+/** A square of the map that knows how many pins it holds and where their middle is. It is quartered only when looked into. */
+export class Patch {
+  count = 0;
+  latSum = 0;
+  lngSum = 0;
+  private unsorted: Pin[] = [];
+  private quarters: Patch[] | null = null;
+
+  constructor(
+    private readonly west: number,
+    private readonly south: number,
+    private readonly side: number,
+  ) {}
+
+  private quarterOf({ lat, lng }: Pin) {
+    const half = this.side / 2;
+    return this.quarters?.[(lng < this.west + half ? 0 : 1) + (lat < this.south + half ? 0 : 2)];
+  }
+
+  /** Adds a pin, or with -1 takes away one that was added. */
+  tally(pin: Pin, by: 1 | -1) {
+    this.count += by;
+    this.latSum += by * pin.lat;
+    this.lngSum += by * pin.lng;
+    if (this.quarters) this.quarterOf(pin)?.tally(pin, by);
+    else if (by > 0) this.unsorted.push(pin);
+    else this.unsorted.splice(this.unsorted.indexOf(pin), 1);
+  }
+
+  pins(found: Pin[] = []) {
+    for (const pin of this.unsorted) found.push(pin);
+    for (const quarter of this.quarters ?? []) quarter.pins(found);
+    return found;
+  }
+
+  collect(bounds: Bounds, finest: number, found: Patch[]) {
+    const { west, south, side, count } = this;
+    if (count === 0 || west > bounds.east || south > bounds.north) return;
+    if (west + side < bounds.west || south + side < bounds.south) return;
+    if (count === 1 || side <= finest) {
+      const lat = this.latSum / count;
+      const lng = this.lngSum / count;
+      if (lng >= bounds.west && lng <= bounds.east && lat >= bounds.south && lat <= bounds.north) found.push(this);
+      return;
+    }
+    if (!this.quarters) {
+      const half = side / 2;
+      this.quarters = [0, 1, 2, 3].map((nth) => new Patch(west + (nth % 2) * half, south + (nth >> 1) * half, half));
+      for (const pin of this.unsorted) this.quarterOf(pin)?.tally(pin, 1);
+      this.unsorted = [];
+    }
+    for (const quarter of this.quarters) quarter.collect(bounds, finest, found);
+  }
+}
+
+// The largest patches are about 10 km across, which saves quartering the whole world down to one region.
+const ACROSS = 2 ** 12;
+const LARGEST = 360 / ACROSS;
+
+/** Pins by place. A change costs the same however many there are, and so does a view. */
+export class PinTree {
+  private readonly byId = new Map<string, Pin>();
+  private readonly roots = new Map<number, Patch>();
+
+  constructor(readonly kind: PinKind) {}
+
+  private rootOf({ lat, lng }: Pin) {
+    const column = Math.floor(lng / LARGEST);
+    const row = Math.floor(lat / LARGEST);
+    const key = 2 * ACROSS * row + column;
+    let root = this.roots.get(key);
+    if (!root) this.roots.set(key, (root = new Patch(column * LARGEST, row * LARGEST, LARGEST)));
+    return root;
+  }
+
+  /** With no position, the record has no pin. */
+  set(id: string, position: Position | null | undefined) {
+    const old = this.byId.get(id);
+    if (old?.lat === position?.lat && old?.lng === position?.lng) return;
+    if (old) this.rootOf(old).tally(old, -1);
+    if (!position) return void this.byId.delete(id);
+    const pin = { kind: this.kind, id, lat: position.lat, lng: position.lng };
+    this.byId.set(id, pin);
+    this.rootOf(pin).tally(pin, 1);
+  }
+
+  /** Each pin in view is in one of these: alone, or with others in a patch at most `finest` degrees across. */
+  patchesIn(bounds: Bounds, finest: number) {
+    const found: Patch[] = [];
+    for (const root of this.roots.values()) root.collect(bounds, finest, found);
+    return found;
+  }
+}

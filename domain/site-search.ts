@@ -1,0 +1,34 @@
+import { metresBetween } from './geo';
+import type { Position } from './records/fields';
+import type { IncidentType } from './records/organisation';
+import type { Encampment, Incident } from './records/places';
+import { fold } from './search-text';
+
+export type Site = Encampment | Incident;
+
+/** With nowhere to measure from, the newest come first. */
+export const nearestFirst = <T extends Site>(sites: readonly T[], from: Position | null) =>
+  sites
+    .map((site) => ({ site, away: from ? metresBetween(from, site) : 0 }))
+    .sort((a, b) => a.away - b.away || b.site.createdAt - a.site.createdAt)
+    .map(({ site }) => site);
+
+const foldedNames = new WeakMap<Site, string>();
+
+function foldedName(site: Site) {
+  const name = foldedNames.get(site) ?? fold(site.name);
+  foldedNames.set(site, name);
+  return name;
+}
+
+/** The sites whose name or incident type holds every word typed, in any order. */
+export function sitesMatching<T extends Site>(sites: readonly T[], typed: string, types: readonly IncidentType[]) {
+  const words = fold(typed).split(' ').filter(Boolean);
+  if (words.length === 0) return sites;
+  const labels = new Map(types.map(({ id, label }) => [id, fold(label)]));
+  return sites.filter((site) => {
+    const name = foldedName(site);
+    const type = 'typeId' in site ? labels.get(site.typeId) : undefined;
+    return words.every((word) => name.includes(word) || type?.includes(word));
+  });
+}

@@ -1,0 +1,9 @@
+import type { PinKind } from '@/domain/pin-tree';
+import { useRecord, useRecords } from '@/hooks/use-records';
+import { placeOf } from '@/services/map/place';
+
+export function usePlace(kind: PinKind, id: string | null | undefined) {
+  const record = useRecord(kind, id);
+  const types = useRecords('incidentTypes');
+  return record && placeOf(record, types);
+}
