@@ -1,11 +1,27 @@
 import { Command, CommanderError } from 'commander';
+import { projectCommand } from './cli/command';
 import { say } from './cli/output';
+import { clientCommands } from './clients/commands';
+import { environmentCommands } from './environments/commands';
 import { importCommands } from './imports/commands';
+import { staffCommands } from './staff/commands';
+import { buildStreets } from './streets/command';
 
 function createProgram() {
   const program = new Command('npm run admin --').description('Sets up and runs Roofward’s regions.').exitOverride();
   const groups = {
+    'Setting up:': [
+      projectCommand(
+        'deploy',
+        'deploy databases, rules, indexes and functions',
+        async () => (await import('./release/deploy')).deploy,
+      ),
+      ...environmentCommands(),
+      buildStreets,
+    ],
     'Imports:': importCommands(),
+    'Staff:': staffCommands(),
+    'Clients and reports:': clientCommands(),
   };
   for (const [heading, commands] of Object.entries(groups)) {
     for (const command of commands) program.addCommand(command.helpGroup(heading).exitOverride());

@@ -1,9 +1,18 @@
 import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import { z } from 'zod';
 
-export const EXAMPLE_SETTINGS = 'roofward.settings.example.json';
+// Xcode and Gradle read the app's config from folders of their own.
+const fromRoot = (file: string) => path.resolve(__dirname, '..', file);
 
-export const settingsFile = () => process.env.ROOFWARD_SETTINGS ?? 'roofward.settings.json';
+const EXAMPLE_SETTINGS = 'roofward.settings.example.json';
+
+export const settingsFile = () => fromRoot(process.env.ROOFWARD_SETTINGS ?? 'roofward.settings.json');
+
+export const hasSettings = () => Boolean(process.env.ROOFWARD_SETTINGS) || existsSync(settingsFile());
+
+/** A build changes no project, so a checkout with no settings of its own builds with the example's. */
+export const buildSettingsFile = () => (hasSettings() ? settingsFile() : fromRoot(EXAMPLE_SETTINGS));
 
 const matching = (pattern: RegExp, advice: string) => z.string().regex(pattern, advice);
 const key = matching(/^[\w-]+$/, 'Paste the key, with no spaces');
@@ -34,7 +43,10 @@ const schema = z.strictObject({
   android: z.strictObject({
     package: matching(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'Use an identifier such as org.example.roofward'),
     mapsKey: key,
-    googleServicesFile: z.string().refine(existsSync, 'There is no such file').optional(),
+    googleServicesFile: z
+      .string()
+      .refine((file) => existsSync(fromRoot(file)), 'There is no such file')
+      .optional(),
   }),
   pushRelayUrl: z.url({ protocol: /^https$/, error: 'Use an https:// address' }).optional(),
   mail: z

@@ -14,15 +14,18 @@ export function refuse(message: string): never {
   throw new Refusal('invalid', message);
 }
 
-export const counted = (count: number, noun: string) =>
-  `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+/** Without control characters, so that a record cannot steer the terminal. */
+const printable = (text: string | number) => String(text).replace(/\p{Cc}+/gu, ' ');
 
-/** Aligned columns. Control characters are dropped, so that a record cannot steer the terminal. */
 export function columns(rows: (string | number)[][]) {
-  const cells = rows.map((row) => row.map((cell) => String(cell).replace(/\p{Cc}+/gu, ' ')));
+  const cells = rows.map((row) => row.map(printable));
   const widths = cells.reduce<number[]>(
     (most, row) => row.map(({ length }, at) => Math.max(length, most[at] ?? 0)),
     [],
   );
   return cells.map((row) => `  ${row.map((cell, at) => cell.padEnd(widths[at] ?? 0)).join('  ')}`.trimEnd()).join('\n');
 }
+
+/** A heading, and beneath it each count that is not zero. */
+export const tally = (heading: string, counts: Record<string, number>) =>
+  `${printable(heading)}\n${columns(Object.entries(counts).filter(([, count]) => count > 0))}`.trimEnd();

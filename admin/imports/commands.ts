@@ -29,4 +29,7 @@ const importCommand = <F extends string, Item extends object>(
 
 export const importCommands = () => [
   importCommand('import-inventory', 'add or update shelters and other inventory', () => import('./inventory')),
+  importCommand('import-staff', 'add or update staff; newcomers get a password email', () => import('./staff')),
+  importCommand('import-providers', 'add or update who receives hazard notices', () => import('./providers')),
+  importCommand('import-templates', 'add or update assessment templates', () => import('./templates')),
 ];

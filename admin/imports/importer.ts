@@ -1,9 +1,10 @@
-import { sortBy } from 'es-toolkit';
-import { columns, counted, refuse, say, type Outcome } from '@/admin/cli/output';
+import { countBy, identity, sortBy } from 'es-toolkit';
+import { columns, refuse, say, type Outcome } from '@/admin/cli/output';
 import type { Target, TargetOptions } from '@/admin/cli/target';
 import type { Layout } from '@/admin/table/header';
 import { IMPORT_LIMITS } from '@/admin/table/limits';
 import { readTable, type Problem, type Table, type TableOptions } from '@/admin/table/table';
+import { counted } from '@/domain/format';
 import { Refusal } from '@/domain/refusal';
 
 export type Fate = 'added' | 'updated' | 'unchanged';
@@ -49,6 +50,15 @@ export async function readItems<F extends string, Item>(
   }
 }
 
+function stoppedBy(problems: Problem[], items: object[], byRow = true): Outcome {
+  const lines = problems
+    .slice(0, PROBLEMS_SHOWN)
+    .map(({ row, message }) => (byRow ? `Row ${row}: ${message}` : message));
+  const rest = problems.length > PROBLEMS_SHOWN ? ' (--json lists them all)' : '';
+  const text = `${lines.join('\n')}\n${counted(problems.length, 'problem')}${rest}. Nothing was imported.`;
+  return { data: { items, problems }, text, failed: true };
+}
+
 /** Reads the whole file first, and reaches the project only if every row is good. */
 export async function runImport<F extends string, Item extends object>(
   importer: Importer<F, Item>,
@@ -58,27 +68,19 @@ export async function runImport<F extends string, Item extends object>(
   const { items, problems, table } = await readItems(importer, file, options);
   if (table) explain(table);
   const data = { items: items.map((item) => importer.toJson?.(item) ?? item), problems };
+  if (problems.length > 0) return stoppedBy(problems, data.items, Boolean(table));
+  const summary = importer.summarise(items);
+  if (options.dryRun) return { data, text: `${columns(items.map(importer.toLine))}\nFound ${summary}.` };
 
-  if (problems.length > 0) {
-    const lines = problems
-      .slice(0, PROBLEMS_SHOWN)
-      .map(({ row, message }) => (table ? `Row ${row}: ${message}` : message));
-    const rest = problems.length > PROBLEMS_SHOWN ? ' (--json lists them all)' : '';
-    return {
-      data,
-      failed: true,
-      text: `${lines.join('\n')}\n${counted(problems.length, 'problem')}${rest}. Nothing was imported.`,
-    };
+  try {
+    const { openEnvironment } = await import('@/admin/cli/target');
+    const fates = await importer.store(await openEnvironment(options), items);
+    const { added = 0, updated = 0, unchanged = 0 } = countBy(fates, identity);
+    const text = `Imported ${summary}: ${added} added, ${updated} updated, ${unchanged} unchanged.`;
+    return { data: { ...data, added, updated, unchanged }, text };
+  } catch (error) {
+    // A row can also clash with what is stored.
+    if (!(error instanceof Refusal) || !error.facts.row) throw error;
+    return stoppedBy([{ row: Number(error.facts.row), message: error.message }], data.items);
   }
-  if (options.dryRun)
-    return { data, text: `${columns(items.map(importer.toLine))}\nFound ${importer.summarise(items)}.` };
-
-  const { openEnvironment } = await import('@/admin/cli/target');
-  const fates = await importer.store(await openEnvironment(options), items);
-  const count = (fate: Fate) => fates.filter((other) => other === fate).length;
-  const [added, updated, unchanged] = [count('added'), count('updated'), count('unchanged')];
-  return {
-    data: { ...data, added, updated, unchanged },
-    text: `Imported ${importer.summarise(items)}: ${added} added, ${updated} updated, ${unchanged} unchanged.`,
-  };
 }

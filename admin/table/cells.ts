@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { refuse } from '@/admin/cli/output';
+import { countCharacters } from '@/domain/records/fields';
 
 /** Text on one line, without the invisible characters that copying leaves in it. */
 export const tidy = (cell: string) =>
@@ -69,3 +70,6 @@ export function emailAddress(text: string): string {
     .replace('’', "'");
   return email.safeParse(address).success ? address : refuse('is not one email address');
 }
+
+export const upTo = (max: number) => (text: string) =>
+  countCharacters(text) <= max ? text : refuse(`runs past ${max.toLocaleString('en')} characters`);

@@ -2,7 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import { readFile, stat } from 'node:fs/promises';
 import { detect } from 'chardet';
 import { escapeRegExp } from 'es-toolkit';
-import { decode } from 'iconv-lite';
+import { decode, encodingExists } from 'iconv-lite';
 import Papa from 'papaparse';
 import { refuse } from '@/admin/cli/output';
 import { MINUTE } from '@/domain/local-time';
@@ -19,6 +19,7 @@ export interface Sheet {
 const SEPARATORS = { commas: ',', semicolons: ';', tabs: '\t', bars: '|' };
 
 function textSheets(bytes: Buffer, encoding = isUtf8(bytes) ? 'UTF-8' : String(detect(bytes))): Sheet[] {
+  if (!encodingExists(encoding)) refuse(`Text in ${encoding} cannot be read. Save the list as CSV in UTF-8`);
   const text = decode(bytes, encoding).replace(/\r\n?/g, '\n');
   return Object.entries(SEPARATORS).map(([separators, delimiter]) => ({
     description: `${encoding} text with ${separators}`,

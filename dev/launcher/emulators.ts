@@ -1,14 +1,11 @@
 import { mkdir, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { mapValues, omit } from 'es-toolkit';
-import which from 'which';
+import { firebaseCli } from '@/admin/release/firebase-cli';
 import { CODEBASES } from '@/admin/release/function-bundles';
 import { LOOPBACK, PORTS } from '@/dev/local';
 import { PROJECT_ID } from '@/dev/project';
 import { startService } from './processes';
-
-// Version 15 needs Java 21.
-const PINNED_CLI = ['npx', '--yes', 'firebase-tools@14.27.0'];
 
 export async function startEmulators(folder: string, only: string, host: string) {
   const emulators = mapValues(omit(PORTS, ['app', 'websocket']), (port, name) => ({
@@ -27,7 +24,7 @@ export async function startEmulators(folder: string, only: string, host: string)
   await writeFile(path.join(folder, 'firebase.json'), JSON.stringify(config, null, 2));
   await symlink(path.resolve('firestore.rules'), path.join(folder, 'firestore.rules'));
 
-  const cli = (await which('firebase', { nothrow: true })) ? ['firebase'] : PINNED_CLI;
+  const cli = await firebaseCli();
   // This runs all functions in one warm process, not dozens of cold ones. Its debugger must stay off the network.
   const oneProcess = host === LOOPBACK ? ['--inspect-functions'] : [];
   await startService({

@@ -49,6 +49,7 @@ export function ageRange(text: string): Pick<InventoryFields, 'minAge' | 'maxAge
   const words = plain(text).replace(/age[sd]?|years?( old)?|yrs|\.$| /g, '');
   const [, from, to] =
     /^(\d+)(?:-|to)(\d+)$/.exec(words) ?? /^(\d+)(?:\+|(?:and|or|&)(?:over|older|up|above))$/.exec(words) ?? [];
+  if (Number(from) > Number(to)) refuse('starts above where it ends');
   if (from) return { minAge: Number(from), maxAge: to ? Number(to) : null };
   const [, below, upTo] = /^(?:under|<)(\d+)$|^(\d+)(?:and|or|&)(?:under|younger)$/.exec(words) ?? [];
   if (below ?? upTo) return { minAge: null, maxAge: below ? Number(below) - 1 : Number(upTo) };

@@ -1,6 +1,6 @@
 import { partition, pick, sumBy } from 'es-toolkit';
-import { counted } from '@/admin/cli/output';
 import type { Importer } from '@/admin/imports/importer';
+import { counted } from '@/domain/format';
 import { inventoryFields } from '@/domain/records/shelter';
 import { toRecord } from '@/domain/wire';
 import { HEADINGS, type Column } from './headings';
@@ -21,6 +21,9 @@ export const importer: Importer<Column, Shelter> = {
   required: [['name'], ['capacity', 'rooms']],
 
   read(table) {
+    if (table.header.labels.some((label) => /occupied/i.test(label))) {
+      table.notes.add('Occupied beds are not read: every bed shows as free until it is filled in Roofward.');
+    }
     const series = describeSeries(table);
     if (!series) return tellApart(table, table.collect(listingReader(table)));
     table.problems.push({ row: table.header.index + 1, message: series });

@@ -45,7 +45,7 @@ function hoursOf(row: Row<Column>) {
 /** Map software writes X and Y in metres or feet as often as in degrees. One value out of range shows which. */
 function positionColumns({ header, rows, notes }: Table<Column>): [Column, Column] {
   const beyond = (column: Column, limit: number) =>
-    rows.some((row) => Math.abs(parseFloat(row.raw(column).replace(/,(?=\d{3}\b)/g, ''))) > limit);
+    rows.some((row) => Math.abs(parseFloat(row.raw(column).replace(/,(?=.*[,.])/g, ''))) > limit);
   if (header.places.has('latitude') || !header.places.has('y')) return ['latitude', 'longitude'];
   if (!beyond('x', 180) && !beyond('y', 90)) return ['y', 'x'];
   notes.add(`${labelOf(header, 'x')} and ${labelOf(header, 'y')} are not degrees, so no positions are read.`);

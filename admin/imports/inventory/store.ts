@@ -1,5 +1,4 @@
 import { groupBy, omit } from 'es-toolkit';
-import { refuse } from '@/admin/cli/output';
 import type { Target } from '@/admin/cli/target';
 import { fateOf, idFrom } from '@/admin/imports/matching';
 import { quoted } from '@/admin/table/cells';
@@ -16,7 +15,9 @@ interface Save {
   fields: Partial<InventoryFields>;
 }
 
-const refuseRow = (row: number, message: string) => refuse(`Row ${row}: ${message}. Nothing was imported.`);
+function refuseRow(row: number, message: string): never {
+  throw new Refusal('invalid', message, { row });
+}
 
 function partsOf(id: string) {
   const [, name = '', organisation = '0', site = '0'] = /^(\w{16})-(\w+)-(\w+)$/.exec(id) ?? [];
@@ -84,7 +85,8 @@ function saveAll(ledger: Ledger, saves: Save[]) {
     try {
       if (fate !== 'unchanged') saveItem(ledger, id, fields);
     } catch (error) {
-      throw error instanceof Refusal ? refuseRow(row, error.message) : error;
+      if (error instanceof Refusal) refuseRow(row, error.message);
+      throw error;
     }
     return fate;
   });

@@ -1,0 +1,187 @@
+import { randomUUID } from 'node:crypto';
+import { auth } from '@/admin/staff/accounts';
+import { PASSWORD } from '@/dev/logins';
+import { environmentList } from '@/functions/src/platform/databases';
+import { admin } from '@/tests/support/admin';
+import { closePhones, openPhone, until } from '@/tests/support/phone';
+import { addClient } from '@/tests/support/records';
+import {
+  allStored,
+  db,
+  emptyDatabase,
+  freshRegion,
+  stored,
+  TEAM,
+  TEST_REGION,
+  unlistRegion,
+} from '@/tests/support/region';
+import { resetLinksFor } from '@/tests/support/reset-links';
+import { clearScratch, fileOf } from '@/tests/support/tables';
+
+Object.assign(process.env, { ROOFWARD_SETTINGS: 'dev/emulator.settings.json', ROOFWARD_ENVIRONMENT: TEST_REGION.id });
+
+const importing = (kind, ...lines) => admin(`import-${kind}`, fileOf(lines.join('\n')), '--json');
+const beds = async () =>
+  Object.fromEntries((await allStored('inventory')).map(({ name, capacity }) => [name, capacity]));
+const newEmail = () => `${randomUUID()}@harbour.test`;
+
+afterEach(closePhones);
+afterAll(() => Promise.all([unlistRegion(), clearScratch()]));
+
+test('an environment is created with its starter types, and updated in part', async () => {
+  await Promise.all([emptyDatabase(TEST_REGION.id), unlistRegion()]);
+  const listed = async () => (await environmentList().doc(TEST_REGION.id).get()).data();
+  const details = [
+    '--name',
+    'Maine',
+    '--timezone',
+    'america/new_york',
+    '--centre',
+    '44.3, -69.8',
+    '--support',
+    'help@harbour.test',
+    '--level',
+    'state',
+  ];
+  const create = (id, ...more) => admin('create-environment', id, ...details, ...more);
+  const update = (...more) => admin('update-environment', TEST_REGION.id, ...more);
+
+  expect((await create('undeployed')).err).toMatch('First add "undeployed"');
+  expect((await create(TEST_REGION.id, '--dry-run')).code).toBe(0);
+  expect(await listed()).toBeUndefined();
+  expect((await create(TEST_REGION.id)).err).toMatch(/^About to change project demo-roofward/);
+  expect((await create(TEST_REGION.id)).err).toMatch('exists already');
+  for (const kind of ['incidentTypes', 'serviceTypes', 'hazardTypes'])
+    expect((await allStored(kind)).length).toBeGreaterThan(5);
+
+  await update('--ios-link', 'https://store.harbour.test/ios');
+  await update(
+    '--min-version',
+    '1.2.0',
+    '--latest-version',
+    '1.10.0',
+    '--android-link',
+    'https://store.harbour.test/android',
+  );
+  for (const wrong of [
+    ['--min-version', '2.0.0'],
+    ['--latest-version', '2'],
+    ['--timezone', 'EST'],
+    ['--centre', '91,0'],
+    ['--ios-link', 'store'],
+  ]) {
+    expect((await update(...wrong)).code).toBe(1);
+  }
+  expect(await listed()).toMatchObject({
+    name: 'Maine',
+    level: 'state',
+    apiBase: TEST_REGION.id,
+    timezone: 'America/New_York',
+    defaultCenter: { lat: 44.3, lng: -69.8 },
+    minVersion: '1.2.0',
+    latestVersion: '1.10.0',
+    storeLinks: { ios: expect.stringMatching(/ios$/), android: expect.stringMatching(/android$/) },
+  });
+});
+
+describe('in a region with one bed taken', () => {
+  beforeEach(() =>
+    freshRegion((region) => {
+      addClient(region, 'rosa');
+      region.put('inventory', 'quay', { name: 'Quay House', capacity: 5, phone: '555 0100', pets: true });
+      region.act(TEAM.coordinator, new Date(), 'assignReservation', { clientId: 'rosa', inventoryId: 'quay' });
+    }),
+  );
+
+  test('the timezone cannot change', async () => {
+    expect((await admin('update-environment', TEST_REGION.id, '--timezone', 'Asia/Tokyo')).err).toMatch('hold a bed');
+  });
+
+  test('inventory: a second import updates what it supplies, never duplicates, and reaches phones', async () => {
+    const phone = await openPhone(TEAM.worker);
+    const { endsOn } = await stored('inventory', 'quay');
+    const list = ['Name,Beds,Phone,Pets', 'Quay House,8,,unknown', 'Mill Lane,20,555 0101,no'];
+
+    expect((await importing('inventory', ...list)).json).toMatchObject({ added: 1, updated: 1 });
+    expect((await importing('inventory', ...list)).json).toMatchObject({ added: 0, unchanged: 2 });
+    expect(await stored('inventory', 'quay')).toMatchObject({
+      capacity: 8,
+      phone: '555 0100',
+      pets: null,
+      endsOn,
+      rev: 1,
+    });
+    await until(() => phone.workspace.store.inventory.saved.size === 2);
+
+    const mill = (await allStored('inventory')).find(({ id }) => id !== 'quay');
+    await db.doc(`inventory/${mill.id}`).update({ name: 'The Mill' });
+    await importing('inventory', 'Name,Provider,Beds', 'MILL  LANE,Mission,21');
+    expect(await beds()).toEqual({ 'Quay House': 8, 'The Mill': 21 });
+  });
+
+  test('inventory: namesakes keep their own beds from one import to the next', async () => {
+    const header = 'Name,Provider,Beds';
+    await importing('inventory', header, 'Vouchers,Dawn,2');
+    expect((await importing('inventory', header, 'Vouchers,Lifeline,5')).out).toMatch('under another organisation');
+    await importing('inventory', header, 'Vouchers,Lifeline,5', 'Vouchers,Dawn,3');
+    await importing('inventory', header, 'Vouchers,Lifeline,6');
+    expect(await beds()).toEqual({ 'Quay House': 5, Vouchers: 3, 'Vouchers (Lifeline)': 6 });
+  });
+
+  test.each([
+    ['a bad row', 'Quay House,lots,', /“lots” is not a number/],
+    ['a row that the rules of placement refuse', 'Quay House,5,yes', /Clients are on record/],
+  ])('inventory: %s stops the whole import', async (_, line, message) => {
+    const { code, json } = await importing('inventory', 'Name,Beds,Confidential', 'Mill Lane,20,', line);
+    expect({ code, ...json }).toMatchObject({
+      code: 1,
+      problems: [{ row: 3, message: expect.stringMatching(message) }],
+    });
+    expect(await beds()).toEqual({ 'Quay House': 5 });
+  });
+
+  test('staff: a newcomer gets one password email, and an import never lets a disabled worker back in', async () => {
+    const email = newEmail();
+    await admin('disable', TEAM.worker.email);
+    const list = ['Name,Email,Role', `Ana Ruiz,${email},coordinator`, `Wren Adler-Fox,${TEAM.worker.email},`];
+    expect((await importing('staff', ...list)).json).toMatchObject({ added: 1, updated: 1 });
+    expect((await importing('staff', ...list)).json).toMatchObject({ unchanged: 2 });
+
+    const { uid } = await auth().getUserByEmail(email);
+    expect(await stored('users', uid)).toMatchObject({
+      role: 'coordinator',
+      canAssign: true,
+      active: true,
+      environmentId: TEST_REGION.id,
+    });
+    expect(await stored('staff', 'wren')).toEqual({
+      id: 'wren',
+      displayName: 'Wren Adler-Fox',
+      updatedAt: expect.any(Number),
+    });
+    expect(await stored('users', 'wren')).toMatchObject({ active: false, role: 'worker' });
+    expect(await resetLinksFor(email)).toHaveLength(1);
+  });
+
+  test('staff: whoever registered an address beforehand gains nothing by its import', async () => {
+    const email = newEmail();
+    await auth().createUser({ email, password: PASSWORD });
+    await importing('staff', 'Name,Email', `Ana Ruiz,${email}`);
+    await expect(openPhone({ email, environmentId: TEST_REGION.id })).rejects.toThrow('Wrong email or password');
+    expect(await resetLinksFor(email)).toHaveLength(1);
+  });
+
+  test('providers and templates are matched by name', async () => {
+    await importing('providers', 'Name,Email', 'Parks,old@harbour.test');
+    await importing('providers', 'Name,Email', 'PARKS,new@harbour.test');
+    expect(await allStored('providers')).toMatchObject([
+      { contactChannel: 'mailto:new@harbour.test', updatedAt: expect.any(Number) },
+    ]);
+
+    const list = ['Template,Question,Options', 'Intake,Safe?,Yes|No'];
+    await importing('templates', ...list, ',Notes,');
+    expect((await importing('templates', ...list)).json).toMatchObject({ updated: 1 });
+    expect((await importing('templates', ...list)).json).toMatchObject({ unchanged: 1 });
+    expect(await allStored('assessmentTemplates')).toMatchObject([{ title: 'Intake', questions: [{ text: 'Safe?' }] }]);
+  });
+});
