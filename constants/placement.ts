@@ -39,11 +39,11 @@ export const ITEM_LOOKS: Record<InventoryItem['kind'], Look> = {
   other: { label: 'Other', icon: 'locker', tone: 'primary' },
 };
 
-export const VERDICT_LOOKS: Record<Verdict, Omit<Look, 'label'>> = {
-  yes: { icon: 'check', tone: 'good' },
-  no: { icon: 'close', tone: 'bad' },
-  unknown: { icon: 'help', tone: 'waiting' },
-  note: { icon: 'information-outline', tone: 'primary' },
+export const VERDICT_LOOKS: Record<Verdict, Look> = {
+  yes: { label: 'Fits', icon: 'check', tone: 'good' },
+  no: { label: 'Does not fit', icon: 'close', tone: 'bad' },
+  unknown: { label: 'Ask', icon: 'help', tone: 'waiting' },
+  note: { label: 'Note', icon: 'information-outline', tone: 'primary' },
 };
 
 const NEARLY_FULL = 3;

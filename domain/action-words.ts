@@ -21,3 +21,9 @@ const DOING: Record<ActionName, (who: string, where: string) => string> = {
 /** The start of a sentence: "Assigning Rosa to Harbor House". */
 export const describeAction = (name: ActionName, client: Client | undefined, item: InventoryItem | undefined) =>
   DOING[name](client ? shortName(client) : 'a client', item?.name ?? 'a shelter');
+
+/** "Rosa", "June and Earl", "Fatima and 3 others". */
+export function partyName(party: readonly Client[]) {
+  const [first = 'A client', ...others] = party.map(shortName);
+  return others.length === 0 ? first : `${first} and ${others.length === 1 ? others[0] : `${others.length} others`}`;
+}

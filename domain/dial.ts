@@ -1,8 +1,10 @@
 const KEYPAD = '22233344455566677778889999';
 
-/** A number, which may end in keypad letters as 1-800-799-SAFE does, and perhaps an extension. */
-const NUMBER =
-  /(\+?\(?\d[\d\s().‐-―-]+\d(?:-(?!EXT|X\d)[A-Z\d]{2,})*)(?:[\s,(-]*(?:[Ee][Xx][Tt][A-Za-z]*\.?|[xX#]):?\s*(\d+))?/;
+const DIGITS = /\+?(?:\(\d+\)|\d)(?:[\s.‐-―-]{0,3}(?:\(\d+\)|\d)){2,}/;
+/** As in 1-800-555-SAFE. */
+const LETTERS = /(?:-(?!EXT|X\d)[A-Z][A-Z\d]+)*/;
+const EXTENSION = /(?:[\s,(-]*(?:[Ee][Xx][Tt][A-Za-z]*\.?|[xX#]):?\s*(\d+))?/;
+const NUMBER = new RegExp(`(${DIGITS.source}${LETTERS.source})${EXTENSION.source}`);
 
 /** The `tel:` link for the first number in a phone field as people write one, or null if it holds none. */
 export function dialLink(phone: string | null): string | null {

@@ -22,9 +22,10 @@ export function intakeAt(item: Door, at: Date, timezone: string) {
   const weekday = weekdayOf(night);
   const local = localTime(at, timezone);
   const now = local.minutes + (local.date === night ? 0 : DAY_MINUTES);
-  const opening = item.hours
-    ? openSpans(item.hours, weekday).find(({ start, end }) => end > now && start < DAY_MINUTES + DAWN)
-    : { start: now };
+  const spans = item.hours ? openSpans(item.hours, weekday) : [{ start: now, end: Infinity }];
+  const left = spans.filter(({ start, end }) => end > now && start < DAY_MINUTES + DAWN);
+  // The last minutes of last night's opening are no time to arrive for tonight.
+  const opening = left.find(({ end }) => end > toMinutes(item.checkOut)) ?? left[0];
   const last = lastIntakeOn(item, weekday);
   const state = now >= last ? 'ended' : opening ? 'possible' : 'closed';
   return { state, night, earliest: Math.max(now, opening?.start ?? now), last } as const;

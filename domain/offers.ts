@@ -45,28 +45,25 @@ function betterFirst(a: Offer, b: Offer) {
   return a.item.name < b.item.name ? -1 : 1;
 }
 
-/** Every reservable item, best first. A mismatch moves an item down and never hides it. */
-export function rankOffers(items: readonly InventoryItem[], { party, from, now, timezone }: Situation): Offer[] {
-  const year = Number(localTime(now, timezone).date.slice(0, 4));
-
-  function offerOf(item: InventoryItem): Offer {
-    const reasons = fitOf(item, party, year);
-    const { free } = availability(item, now, timezone);
-    return {
-      id: item.id,
-      item,
-      reasons,
-      mismatches: reasons.filter(({ verdict }) => verdict === 'no').length,
-      doubts: reasons.filter(({ verdict }) => verdict === 'unknown').length,
-      free,
-      hasRoom: !item.confidential && free >= party.length,
-      intake: intakeAt(item, now, timezone).state,
-      metres: from && item.position && metresBetween(from, item.position),
-    };
-  }
-
-  return items
-    .filter(({ reservable }) => reservable)
-    .map(offerOf)
-    .sort(betterFirst);
+export function offerOf(item: InventoryItem, { party, from, now, timezone }: Situation): Offer {
+  const reasons = fitOf(item, party, Number(localTime(now, timezone).date.slice(0, 4)));
+  const { free } = availability(item, now, timezone);
+  return {
+    id: item.id,
+    item,
+    reasons,
+    mismatches: reasons.filter(({ verdict }) => verdict === 'no').length,
+    doubts: reasons.filter(({ verdict }) => verdict === 'unknown').length,
+    free,
+    hasRoom: !item.confidential && free >= party.length,
+    intake: intakeAt(item, now, timezone).state,
+    metres: from && item.position && metresBetween(from, item.position),
+  };
 }
+
+/** Every reservable item and phone referral, best first. A mismatch moves one down and never hides it. */
+export const rankOffers = (items: readonly InventoryItem[], situation: Situation) =>
+  items
+    .filter(({ reservable }) => reservable)
+    .map((item) => offerOf(item, situation))
+    .sort(betterFirst);

@@ -3,7 +3,7 @@ import { expectedBy } from './arrival';
 import { planExtension } from './capacity';
 import { counted, duration, type Format } from './format';
 import { addDays, daysBetween } from './local-time';
-import type { InventoryItem, ReleaseReason, Reservation } from './records/shelter';
+import { DEFAULT_CHECK_OUT, type InventoryItem, type ReleaseReason, type Reservation } from './records/shelter';
 import { bookingNight, extensionTarget, nightsHeld, stateNow } from './stays';
 
 /** The moment and the reader that a stay is described for. */
@@ -23,7 +23,7 @@ export const RELEASE_WORDS: Record<ReleaseReason, string> = {
 export const unitOf = ({ kind }: Pick<InventoryItem, 'kind'>) => (kind === 'shelter_bed' ? 'bed' : 'place');
 
 /** When a stay lapses: "11:00 today", "Fri 11:00", "Fri 15 Jan 11:00", "the end of today". */
-export function checkOutWords(endDate: string, checkOut: string, format: Format) {
+function checkOutWords(endDate: string, checkOut: string, format: Format) {
   const wholeDays = checkOut === '00:00';
   const date = wholeDays ? endDate : addDays(endDate, 1);
   const ahead = daysBetween(format.today, date);
@@ -65,6 +65,22 @@ export function describeReservation(reservation: Reservation, item: InventoryIte
   const until = untilWords(reservation.endDate, item, format);
   const tonightOnly = item.kind === 'shelter_bed' && reservation.endDate === bookingNight(item.checkOut, now, timezone);
   return tonightOnly ? `Tonight, ${until}` : upperFirst(until);
+}
+
+/** "Tonight, Thu 7 Jan". In the small hours that is still yesterday's date. */
+export const tonightWords = ({ now, timezone, format }: Reading) =>
+  `Tonight, ${format.fullDate(bookingNight(DEFAULT_CHECK_OUT.shelter_bed, now, timezone))}`;
+
+/** What an open reservation gives its client now. */
+export const standingWords = ({ state, endDate }: Reservation, item: InventoryItem, { format }: Reading) =>
+  state === 'requested' ? `Waiting for ${item.name}` : `Now at ${item.name}, ${untilWords(endDate, item, format)}`;
+
+/** What a client still has after a change was refused. */
+export function keptWords(reservation: Reservation, item: InventoryItem, { now, timezone, format }: Reading) {
+  const state = stateNow(reservation, item.checkOut, now, timezone);
+  if (state === 'requested') return 'The request stays in the queue.';
+  if (state === 'confirmed') return `Keeps the ${unitOf(item)} ${untilWords(reservation.endDate, item, format)}.`;
+  return 'This stay has ended.';
 }
 
 /** What Extend would do if it were tapped now. */

@@ -1,4 +1,5 @@
 import { sortBy, uniqBy } from 'es-toolkit';
+import { partyKey } from '@/domain/answers';
 import { QUERIES } from '@/domain/queries';
 import { useQuery } from './use-query';
 
@@ -7,6 +8,6 @@ export function useOpenRequests() {
   const open = useQuery(QUERIES.openRequests());
   return {
     ...open,
-    requests: uniqBy(sortBy(open.records, ['createdAt', 'id']), ({ id, partyIds }) => partyIds[0] ?? id),
+    requests: uniqBy(sortBy(open.records, ['createdAt', 'id']), partyKey),
   };
 }

@@ -19,8 +19,7 @@ export function RefusalNotice({ refusal, kept }: Props) {
   const format = useFormat();
   const { clientId, free, needed = 1, fullNight }: Facts = refusal?.facts ?? {};
   const client = useRecord('clients', clientId);
-  // An unknown outcome is no refusal. UnconfirmedNotice shows it for exactly as long as it is unknown.
-  if (!refusal || refusal.reason === 'unconfirmed') return null;
+  if (!refusal) return null;
   const { reason, message } = refusal;
 
   if (reason === 'already-open' && client) {

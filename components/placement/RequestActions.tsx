@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { availability } from '@/domain/capacity';
 import type { InventoryItem, Reservation } from '@/domain/records/shelter';
+import { keptWords } from '@/domain/stay-words';
+import { useReading } from '@/hooks/placement/use-reading';
 import { useReservationActions } from '@/hooks/placement/use-reservation-actions';
 import { useAccount } from '@/hooks/use-account';
 import { useGo } from '@/hooks/use-go';
@@ -23,11 +25,13 @@ export function RequestActions({ reservation, item, onLeave }: ActionsProps) {
   const { user } = useAccount();
   const [declining, setDeclining] = useState(false);
   const { busy, refusal, approve, decline, cancel } = useReservationActions(reservation, item, onLeave);
+  const reading = useReading();
+  const hasRoom = availability(item, reading.now, reading.timezone).free >= Math.max(1, reservation.partyIds.length);
   const isMine = reservation.requestedBy === user.id;
   const notices = (
     <>
       <UnconfirmedNotice clientId={reservation.clientId} />
-      <RefusalNotice refusal={refusal} kept="The request stays in the queue." />
+      <RefusalNotice refusal={refusal} kept={keptWords(reservation, item, reading)} />
     </>
   );
 
@@ -41,9 +45,15 @@ export function RequestActions({ reservation, item, onLeave }: ActionsProps) {
       {!declining && notices}
       {user.canAssign && (
         <>
-          <Button label="Approve" icon="check" busy={busy === 'approveReservation'} onPress={approve} />
+          <Button
+            label="Approve"
+            icon="check"
+            variant={hasRoom ? 'filled' : 'outlined'}
+            busy={busy === 'approveReservation'}
+            onPress={approve}
+          />
           <ButtonRow>
-            <Button label="Place elsewhere" variant="outlined" onPress={placeElsewhere} />
+            <Button label="Place elsewhere" variant={hasRoom ? 'outlined' : 'filled'} onPress={placeElsewhere} />
             <Button label="Decline" variant="outlined" onPress={() => setDeclining(true)} />
           </ButtonRow>
         </>
@@ -55,11 +65,6 @@ export function RequestActions({ reservation, item, onLeave }: ActionsProps) {
           busy={busy === 'cancelReservation'}
           onPress={cancel}
         />
-      )}
-      {!user.canAssign && (
-        <Text variant="secondary" centred>
-          Nothing is held until a coordinator approves.
-        </Text>
       )}
       {declining && (
         <Sheet title="Decline" subtitle={item.name} onClose={() => setDeclining(false)}>

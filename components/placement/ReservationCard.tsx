@@ -46,6 +46,11 @@ export function ReservationCard(props: ActionsProps) {
       {isStale(reservation, reading.now) && (
         <Notice tone="waiting" icon={STALE_LOOK.icon} title="Stale" detail="Over a day old. Is it still needed?" />
       )}
+      {state === 'requested' && (
+        <Text variant="secondary" centred>
+          Nothing is held until a coordinator approves.
+        </Text>
+      )}
       {reservation.state === 'requested' && <RequestActions key={reservation.id} {...props} />}
       {reservation.state === 'confirmed' && <StayActions key={reservation.id} {...props} />}
       <ReservationOrigin {...props} />

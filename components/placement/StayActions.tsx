@@ -3,7 +3,7 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { previewExtension, unitOf, untilWords } from '@/domain/stay-words';
+import { keptWords, previewExtension, unitOf } from '@/domain/stay-words';
 import { hasLapsed } from '@/domain/stays';
 import { useReading } from '@/hooks/placement/use-reading';
 import { useReservationActions } from '@/hooks/placement/use-reservation-actions';
@@ -27,11 +27,10 @@ export function StayActions({ reservation: stay, item, onLeave }: ActionsProps) 
   });
   const live = !hasLapsed(stay.endDate, item.checkOut, reading.now, reading.timezone);
   const release = `Release ${unitOf(item)}`;
-  const kept = `Keeps the ${unitOf(item)} ${untilWords(stay.endDate, item, reading.format)}.`;
   const notices = (
     <>
       <UnconfirmedNotice clientId={stay.clientId} />
-      <RefusalNotice refusal={refusal} kept={live ? kept : undefined} />
+      <RefusalNotice refusal={refusal} kept={keptWords(stay, item, reading)} />
     </>
   );
 

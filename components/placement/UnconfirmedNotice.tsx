@@ -1,11 +1,11 @@
 import { Notice } from '@/components/ui/Notice';
 import { describeAction } from '@/domain/action-words';
-import { useUnattended } from '@/hooks/placement/use-attempts';
+import { useUnconfirmed } from '@/hooks/placement/use-attempts';
 import { useRecord } from '@/hooks/use-records';
 
 /** Shows for as long as something done for this client has had no answer. */
 export function UnconfirmedNotice({ clientId }: { clientId: string }) {
-  const attempt = useUnattended().attempts.find((other) => other.clientId === clientId && !other.outcome);
+  const attempt = useUnconfirmed(clientId);
   const client = useRecord('clients', clientId);
   const item = useRecord('inventory', attempt?.inventoryId);
   if (!attempt) return null;

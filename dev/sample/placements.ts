@@ -44,14 +44,16 @@ export function addPlacements(region: MemoryRegion, now: number) {
   let minutes = 0;
   for (const [inventoryId, names] of Object.entries(TONIGHT)) {
     for (const [index, clientId] of names.split(' ').entries()) {
-      const by = index % 4 === 0 ? worker : colleague;
-      const { reservationId = '' } = region.act(by, ago((minutes += 2) * MINUTE), 'requestReservation', {
-        clientId,
-        inventoryId,
-      });
+      // Everyone that a worker asked for has arrived, so no answer is waiting at their first sign-in.
+      if (index % 3 === 0) {
+        region.act(coordinator, ago(0), 'assignReservation', { clientId, inventoryId });
+        continue;
+      }
+      const by = index % 3 === 1 && index < 5 ? worker : colleague;
+      const asked = ago((minutes += 2) * MINUTE);
+      const { reservationId = '' } = region.act(by, asked, 'requestReservation', { clientId, inventoryId });
       const { endDate = '' } = region.act(coordinator, ago(0), 'approveReservation', { reservationId });
-      if (index % 3 === 0) continue;
-      region.act(coordinator, ago(0), 'setLastNight', { reservationId, endDate: addDays(endDate, index % 5) });
+      region.act(coordinator, ago(0), 'setLastNight', { reservationId, endDate: addDays(endDate, minutes % 5) });
       region.act(by, ago(0), 'markArrival', { reservationId });
     }
   }

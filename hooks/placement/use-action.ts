@@ -33,5 +33,6 @@ export function useAction() {
     return null;
   }
 
-  return { act, busy, refusal, isShowing };
+  // An unknown outcome is no refusal. UnconfirmedNotice shows it for exactly as long as it is unknown.
+  return { act, busy, refusal: refusal?.reason === 'unconfirmed' ? undefined : refusal, isShowing };
 }

@@ -7,3 +7,7 @@ export function useUnattended() {
   const { all, forget } = attemptsOf(useWorkspace());
   return { attempts: useStore(all).filter(({ unattended }) => unattended), forget };
 }
+
+/** An action for this client that may or may not have happened. */
+export const useUnconfirmed = (clientId: string) =>
+  useUnattended().attempts.find((attempt) => attempt.clientId === clientId && !attempt.outcome);

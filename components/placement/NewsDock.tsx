@@ -1,0 +1,58 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { IconSquare } from '@/components/ui/IconSquare';
+import { Inline, Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import type { Look } from '@/constants/icons';
+import { SIZE, SPACE } from '@/constants/theme';
+import { useBottomEdge } from '@/hooks/use-bottom-clearance';
+import { usePalette } from '@/hooks/use-palette';
+import { lightHaptic, successHaptic } from '@/services/haptics';
+
+interface Props extends Omit<Look, 'label'> {
+  title: string;
+  detail: string;
+  /** How many more wait behind this one. */
+  more: number;
+  onOpen?(): void;
+  onSeen(): unknown;
+}
+
+/** Stays until it is dismissed. It takes its room beneath the screen, so it covers no form and no directions. */
+export function NewsDock({ icon, tone, title, detail, more, onOpen, onSeen }: Props) {
+  const palette = usePalette();
+  const paint = { backgroundColor: palette.card, borderColor: palette[tone], paddingBottom: useBottomEdge() };
+  const spoken = `${title}. ${detail}`;
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
+  useEffect(() => (tone === 'good' ? successHaptic() : lightHaptic()), [tone]);
+
+  function open() {
+    onSeen();
+    onOpen?.();
+  }
+
+  return (
+    <Stack role="region" aria-label="Placement news" aria-live="assertive" style={[styles.dock, paint]}>
+      <Inline gap="medium">
+        <IconSquare icon={icon} tone={tone} />
+        <Stack fill gap="none">
+          <Text variant="section" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text colour="muted" numberOfLines={4}>
+            {detail}
+          </Text>
+        </Stack>
+      </Inline>
+      <ButtonRow>
+        {onOpen && <Button label="View" variant="outlined" onPress={open} />}
+        <Button label={more > 0 ? `Next (${more} more)` : 'Got it'} onPress={onSeen} />
+      </ButtonRow>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.medium, borderTopWidth: SIZE.stripe },
+});

@@ -1,0 +1,74 @@
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Inline, Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { describeToday } from '@/domain/hours';
+import type { Offer } from '@/domain/offers';
+import { useReading } from '@/hooks/placement/use-reading';
+import { useGo } from '@/hooks/use-go';
+import { CallButton } from './CallButton';
+import { FreeCount } from './FreeCount';
+import { ReasonBadges } from './ReasonBadges';
+import { ShelterDirections } from './ShelterDirections';
+
+const SHUT = { ended: 'Past last intake', closed: 'Closed for the night' };
+
+interface Props {
+  offer: Offer;
+  waiting: number;
+  label: string;
+  busy: boolean;
+  onChoose(): void;
+}
+
+export function OfferCard({ offer, waiting, label, busy, onChoose }: Props) {
+  const go = useGo();
+  const { now, timezone, format } = useReading();
+  const { item, reasons, mismatches, free, hasRoom, intake, metres } = offer;
+  const approach = [
+    item.lastIntake && `Intake by ${format.clock(item.lastIntake)}`,
+    metres !== null && `${format.distance(metres)} away`,
+  ].filter(Boolean);
+  return (
+    <Card role="group" aria-label={item.name} style={{ gap: 10, paddingTop: 10 }}>
+      <Touchable onPress={() => go.toRecord('inventory', item.id)}>
+        <Inline gap="medium" style={{ alignItems: 'flex-start' }}>
+          <Stack fill gap="none" style={{ paddingTop: 4 }}>
+            <Text variant="section">{item.name}</Text>
+            <Text variant="secondary">{describeToday(item.hours, now, timezone, format.clock)}</Text>
+            {approach.length > 0 && <Text variant="secondary">{approach.join(' · ')}</Text>}
+          </Stack>
+          {!item.confidential && <FreeCount free={free} />}
+        </Inline>
+      </Touchable>
+      {(reasons.length > 0 || waiting > 0 || intake !== 'possible' || item.confidential) && (
+        <Inline wrap style={{ gap: 6 }}>
+          {item.confidential && <Badge icon="shield-lock-outline" label="Phone referral only" />}
+          <ReasonBadges reasons={reasons} />
+          {intake !== 'possible' && <Badge tone="waiting" icon="door-closed" label={SHUT[intake]} />}
+          {waiting > 0 && <Badge tone="waiting" icon="clock-outline" label={`${waiting} waiting`} />}
+        </Inline>
+      )}
+      {item.confidential ? (
+        <>
+          <Text variant="secondary">Confidential. Who goes there is never recorded in Roofward.</Text>
+          <CallButton item={item} />
+        </>
+      ) : (
+        <Inline>
+          <CallButton item={item} compact />
+          <ShelterDirections item={item} />
+          <Button
+            label={label}
+            variant={hasRoom && mismatches === 0 ? 'filled' : 'outlined'}
+            busy={busy}
+            onPress={onChoose}
+            style={{ flex: 1 }}
+          />
+        </Inline>
+      )}
+    </Card>
+  );
+}

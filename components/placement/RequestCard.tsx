@@ -1,0 +1,77 @@
+import { ClientAvatar } from '@/components/clients/ClientAvatar';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Inline, Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { STALE_LOOK } from '@/constants/placement';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { partyName } from '@/domain/action-words';
+import { describeToday } from '@/domain/hours';
+import { offerOf } from '@/domain/offers';
+import { clientName } from '@/domain/records/people';
+import type { Reservation } from '@/domain/records/shelter';
+import { describeReservation } from '@/domain/stay-words';
+import { isStale } from '@/domain/stays';
+import { useClients, useCompanionIds } from '@/hooks/placement/use-party';
+import { useReading } from '@/hooks/placement/use-reading';
+import { useGo } from '@/hooks/use-go';
+import { usePalette } from '@/hooks/use-palette';
+import { useRecord, useStaffName } from '@/hooks/use-records';
+import { FreeCount } from './FreeCount';
+import { NeedBadges } from './NeedBadges';
+import { ReasonBadges } from './ReasonBadges';
+import { RequestActions } from './RequestActions';
+
+/** One request in the queue, with all that is needed to answer it. */
+export function RequestCard({ request }: { request: Reservation }) {
+  const go = useGo();
+  const reading = useReading();
+  const { now, timezone, format } = reading;
+  const inset = { backgroundColor: usePalette().page, borderRadius: RADIUS.control, padding: SPACE.medium };
+  const requester = useStaffName(request.requestedBy);
+  const item = useRecord('inventory', request.inventoryId);
+  const companionIds = useCompanionIds(request);
+  const party = useClients([request.clientId, ...companionIds]);
+  if (!item) return null;
+  const [client] = party;
+  const name = client && party.length === 1 ? clientName(client) : partyName(party);
+  const needs = party.flatMap((person) => person.needs);
+  const { reasons, free } = offerOf(item, { party, from: null, now, timezone });
+  const warnings = reasons.filter(({ verdict }) => verdict !== 'yes');
+  return (
+    <Card role="group" aria-label={name} style={{ gap: 10 }}>
+      <Touchable onPress={() => go.to('Client', { id: request.clientId, tab: 'placements' })}>
+        <Inline gap="medium">
+          {client && <ClientAvatar client={client} />}
+          <Stack fill gap="none">
+            <Text variant="section">{name}</Text>
+            <Text variant="secondary">{`${describeReservation(request, item, reading)} · ${requester}`}</Text>
+          </Stack>
+          {isStale(request, now) && <Badge {...STALE_LOOK} />}
+        </Inline>
+      </Touchable>
+      {needs.length > 0 && (
+        <Inline wrap style={{ gap: 6 }}>
+          <NeedBadges needs={needs} />
+        </Inline>
+      )}
+      <Touchable onPress={() => go.toRecord('inventory', item.id)} style={[inset, { gap: SPACE.small }]}>
+        <Inline gap="medium">
+          <Stack fill gap="none">
+            <Text variant="strong">{item.name}</Text>
+            <Text variant="secondary">{describeToday(item.hours, now, timezone, format.clock)}</Text>
+          </Stack>
+          <FreeCount free={free} />
+        </Inline>
+        {warnings.length > 0 && (
+          <Inline wrap style={{ gap: 6 }}>
+            <ReasonBadges reasons={warnings} />
+          </Inline>
+        )}
+      </Touchable>
+      {/* The list reuses cards, and one request's refusal must not show on another. */}
+      <RequestActions key={request.id} reservation={request} item={item} />
+    </Card>
+  );
+}

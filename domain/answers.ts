@@ -1,0 +1,48 @@
+import { counted } from './format';
+import { DAY } from './local-time';
+import type { InventoryItem, Reservation } from './records/shelter';
+import { untilWords, type Reading } from './stay-words';
+import { stateNow } from './stays';
+
+/** An older answer is history, and can be read on the client's profile. */
+export const ANSWER_LIFETIME = 14 * DAY;
+
+/** What one user has been told on one phone. */
+export interface Told {
+  /** When this phone started to keep track. */
+  since: number;
+  /** When each answer was dismissed, by `partyKey`. */
+  seen: Record<string, number>;
+}
+
+/** The same for every reservation that was made together. */
+export const partyKey = ({ id, partyIds }: Reservation) => partyIds[0] ?? id;
+
+/** Colleagues' answers to this user's requests that they have not yet seen: one per party, oldest first. */
+export function unseenAnswers(reservations: readonly Reservation[], userId: string, { since, seen }: Told, now: Date) {
+  function isNews(answer: Reservation) {
+    const { id, wasRequested, requestedBy, decidedBy, decidedAt, state, arrivedAt } = answer;
+    if (!wasRequested || requestedBy !== userId || !decidedAt || decidedBy === userId) return false;
+    if (id !== partyKey(answer) || id in seen || +now - decidedAt > ANSWER_LIFETIME) return false;
+    // A new phone cannot know what an old one showed, so it repeats only what may still need acting on.
+    const pressing = +now - decidedAt < DAY && (state === 'declined' || (state === 'confirmed' && !arrivedAt));
+    return decidedAt >= since || pressing;
+  }
+  return reservations.filter(isNews).sort((a, b) => Number(a.decidedAt) - Number(b.decidedAt));
+}
+
+/** An approval is told as it stands now, so nobody walks to a bed that has since gone. */
+export function describeAnswer(answer: Reservation, name: string, item: InventoryItem, reading: Reading) {
+  const { partyIds, declineReason, releaseReason, askedInventoryId } = answer;
+  const who = partyIds.length > 1 ? `${name} and ${counted(partyIds.length - 1, 'other')}` : name;
+  const state = stateNow(answer, item.checkOut, reading.now, reading.timezone);
+  if (state === 'declined') {
+    return { state, title: `Declined for ${who}`, detail: [item.name, declineReason].filter(Boolean).join(': ') };
+  }
+  const title = `${askedInventoryId ? 'Approved elsewhere' : 'Approved'} for ${who}`;
+  if (state === 'confirmed') {
+    return { state, title, detail: `${item.name}, ${untilWords(answer.endDate, item, reading.format)}` };
+  }
+  const since = state === 'expired' ? 'ended' : releaseReason === 'moved' ? 'been moved' : 'been released';
+  return { state, title: `${title}, but changed`, detail: `The stay at ${item.name} has since ${since}.` };
+}
