@@ -11,7 +11,7 @@ import { SearchBox } from '@/components/ui/SearchBox';
 import { SHORT_LIST } from '@/constants/placement';
 import type { ScreenProps } from '@/constants/routes';
 import { partyName } from '@/domain/action-words';
-import { withWords, wordsOf } from '@/domain/inventory/overview';
+import { searchItems } from '@/domain/inventory/overview';
 import { keptWords, standingWords, tonightWords } from '@/domain/stay-words';
 import { useUnconfirmed } from '@/hooks/placement/use-attempts';
 import { useOffers } from '@/hooks/placement/use-offers';
@@ -44,6 +44,8 @@ export function PlaceClientScreen({ route: { params } }: ScreenProps<'PlaceClien
   const sought = useDeferredValue(typed);
   if (client?.id !== clientId) return <MissingRecord kind="clients" />;
   const others = offers.filter(({ id }) => id !== changing?.item.id);
+  const items = others.map(({ item }) => item);
+  const found = new Set(searchItems(items, sought));
 
   return (
     <Screen
@@ -64,7 +66,7 @@ export function PlaceClientScreen({ route: { params } }: ScreenProps<'PlaceClien
     >
       <List
         cards
-        items={withWords(others, sought, ({ item }) => wordsOf(item))}
+        items={others.filter(({ item }) => found.has(item))}
         source={others.length > 0 && sought ? undefined : source}
         empty={others.length > 0 ? NO_MATCH : NONE}
         header={
