@@ -1,3 +1,5 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { ClientRow } from '@/components/clients/ClientRow';
 import { NO_MATCH, SEARCH_LABEL } from '@/components/clients/search-wording';
 import { Button } from '@/components/ui/Button';
@@ -7,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { SPACE } from '@/constants/theme';
 import { counted } from '@/domain/format';
+import type { Client } from '@/domain/records/people';
 import { useClientSearch } from '@/hooks/clients/use-client-search';
 import { useGo } from '@/hooks/use-go';
 import { useMirror } from '@/hooks/use-mirror';
@@ -21,9 +24,14 @@ const NOBODY_YET = {
 
 export function ClientsScreen() {
   const go = useGo();
-  const { typed, type, answered, searching, clients, source, loadMore } = useClientSearch();
+  const { typed, type, searching, clients, source, loadMore } = useClientSearch();
   const { length } = useRecords('clients');
   const soFar = useMirror('clients').status === 'loading' ? ' so far' : '';
+  const list = useRef<FlashListRef<Client>>(null);
+  function search(text: string) {
+    type(text);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
   return (
     <Screen
       tab
@@ -33,10 +41,10 @@ export function ClientsScreen() {
       scrolls={false}
     >
       <Stack style={{ paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.hair, marginBottom: SPACE.hair }}>
-        <SearchBox label={SEARCH_LABEL} value={typed} onChange={type} />
+        <SearchBox label={SEARCH_LABEL} value={typed} onChange={search} />
       </Stack>
       <List
-        key={answered}
+        ref={list}
         items={clients}
         source={source}
         empty={searching ? NO_MATCH : NOBODY_YET}

@@ -25,8 +25,6 @@ export function useClientSearch(pageSize = PAGE_SIZE, excludeIds?: readonly stri
   return {
     typed: asked.typed,
     type: (text: string) => ask({ typed: text, size: pageSize }),
-    /** What `clients` is the answer to. */
-    answered: typed,
     searching,
     clients: clients.slice(0, size),
     source: { ...mirror, status } satisfies Source,
