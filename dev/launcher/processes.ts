@@ -31,10 +31,12 @@ interface Service extends SpawnOptions {
   ready: RegExp;
   /** Lines worth showing. */
   echo: RegExp;
+  /** Stops what the program may have left behind. */
+  afterStop?(): Promise<unknown>;
 }
 
 /** Starts a long-running program, and resolves when it says that it is ready. */
-export function startService({ name, command: [program = '', ...args], ready, echo, ...options }: Service) {
+export function startService({ name, command: [program = '', ...args], ready, echo, afterStop, ...options }: Service) {
   const child = spawn(program, args, { ...options, stdio: ['ignore', 'pipe', 'pipe'], detached: true });
   const exited = once(child, 'close');
   const recent: string[] = [];
@@ -43,6 +45,7 @@ export function startService({ name, command: [program = '', ...args], ready, ec
   onStop(async () => {
     signal('SIGINT');
     await Promise.race([exited, sleep(15_000).then(() => signal('SIGKILL'))]);
+    await afterStop?.();
   });
   void exited.then(() => stopEverything(1, `${name} stopped unexpectedly:\n${recent.join('\n')}`));
 
