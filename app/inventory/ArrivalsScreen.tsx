@@ -5,6 +5,7 @@ import { NO_MATCH, RosterSearch } from '@/components/inventory/RosterSearch';
 import { ReservationSheet } from '@/components/placement/ReservationSheet';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
+import type { RosterLine } from '@/domain/inventory/roster';
 import { dotted } from '@/domain/place-words';
 import { QUERIES } from '@/domain/queries';
 import { useRoster } from '@/hooks/inventory/use-stays';
@@ -16,11 +17,13 @@ const NOBODY = {
   message: 'People are listed here from the moment that they have a place until they get there.',
 } as const;
 
+const titleOf = ({ arrival, item }: RosterLine) => (arrival === 'overdue' ? 'Overdue' : item.name);
+
 export function ArrivalsScreen() {
   const roster = useRoster(QUERIES.dueToArrive());
   const [openId, setOpenId] = useState<string | null>(null);
   const { overdue, 'on-the-way': coming } = countBy(roster.lines, ({ arrival }) => arrival);
-  const perItem = countBy(roster.lines, ({ item }) => item.name);
+  const counts = countBy(roster.lines, titleOf);
   return (
     <Screen
       title="Due to arrive"
@@ -32,8 +35,10 @@ export function ArrivalsScreen() {
         items={roster.lines}
         source={roster.source}
         empty={roster.total > 0 ? NO_MATCH : NOBODY}
-        sectionOf={({ item }) => ({ title: item.name, aside: perItem[item.name] })}
-        renderItem={(line) => <RosterRow key={line.id} {...line} onOpen={setOpenId} />}
+        sectionOf={(line) => ({ title: titleOf(line), aside: counts[titleOf(line)] })}
+        renderItem={(line) => (
+          <RosterRow key={line.id} {...line} withShelter={line.arrival === 'overdue'} onOpen={setOpenId} />
+        )}
       />
       {openId && <ReservationSheet reservationId={openId} onClose={() => setOpenId(null)} />}
     </Screen>

@@ -1,10 +1,10 @@
+import { FormScreen } from '@/components/casework/FormScreen';
 import { BasicsFields } from '@/components/inventory/BasicsFields';
 import { ContactFields } from '@/components/inventory/ContactFields';
 import { FactFields } from '@/components/inventory/FactFields';
 import { HoursFields } from '@/components/inventory/HoursFields';
 import { Retirement } from '@/components/inventory/Retirement';
 import { SaveProblems } from '@/components/inventory/SaveProblems';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MissingRecord } from '@/components/ui/MissingRecord';
 import { Screen } from '@/components/ui/Screen';
@@ -18,24 +18,21 @@ import { useRecord } from '@/hooks/use-records';
 function Editor({ item }: { item?: InventoryItem }) {
   const go = useGo();
   const draft = useItemForm(item);
-  const { control, error, stale, busy, submit } = draft;
+  const { control, error, stale } = draft;
   return (
-    <Screen
+    <FormScreen
       title={item ? 'Edit inventory' : 'Add inventory'}
       subtitle={item?.name}
-      footer={
-        <>
-          <SaveProblems control={control} error={error} stale={stale} />
-          <Button label="Save" busy={busy} onPress={submit} />
-        </>
-      }
+      saveLabel="Save"
+      draft={draft}
+      problems={<SaveProblems control={control} error={error} stale={stale} />}
     >
       <BasicsFields control={control} isNew={!item} />
       <HoursFields control={control} />
       <ContactFields control={control} />
       <FactFields control={control} />
       {item && <Retirement item={item} onDone={go.back} />}
-    </Screen>
+    </FormScreen>
   );
 }
 

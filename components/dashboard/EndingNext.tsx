@@ -27,7 +27,7 @@ function StayCard({ reservation, item, onPress }: Stay & { onPress(): void }) {
   return (
     <Touchable onPress={onPress} style={[styles.card, { backgroundColor: card, borderColor: stripe }]}>
       <Inline gap="hair">
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={1} style={styles.name}>
           {nameOf(client)}
         </Text>
         <Text variant="secondary" numberOfLines={1}>
@@ -72,4 +72,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     borderLeftWidth: SIZE.stripe,
   },
+  name: { flexShrink: 0, maxWidth: 150 },
 });

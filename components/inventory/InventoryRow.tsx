@@ -42,7 +42,9 @@ export function InventoryRow({ item }: { item: InventoryItem }) {
         </Stack>
       }
     >
-      <Meter share={space.taken / space.capacity} tone={tone} />
+      <Stack style={{ marginTop: 3 }}>
+        <Meter share={space.taken / space.capacity} tone={tone} />
+      </Stack>
     </Row>
   );
 }

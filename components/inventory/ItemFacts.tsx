@@ -10,6 +10,8 @@ import { describeAges, describeField, FIELD_LABELS, NOT_KNOWN, type FieldName } 
 import type { InventoryItem } from '@/domain/records/shelter';
 import { useFormat } from '@/hooks/use-format';
 
+const FITS_A_TITLE = 36;
+
 function Fact({ icon, label, value }: { icon: IconName; label: string; value: string }) {
   const known = value !== NOT_KNOWN;
   return (
@@ -32,6 +34,7 @@ export function ItemFacts({ item }: { item: InventoryItem }) {
     <>
       <Section title="Good to know" />
       <Rows>
+        {item.name.length > FITS_A_TITLE && fact('name', 'home-outline')}
         {!item.confidential && fact('address', 'map-marker-outline')}
         {fact('phone', 'phone-outline')}
         {fact('lastIntake', 'clock-outline')}

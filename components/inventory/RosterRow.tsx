@@ -11,9 +11,9 @@ import { expectedWords } from '@/domain/stay-words';
 import { useReading } from '@/hooks/placement/use-reading';
 import { useReservationActions } from '@/hooks/placement/use-reservation-actions';
 
-type Props = RosterLine & { onOpen(reservationId: string): void };
+type Props = RosterLine & { withShelter?: boolean; onOpen(reservationId: string): void };
 
-function DueRow({ id, name, reservation, item, arrival, onOpen }: Props) {
+function DueRow({ id, name, reservation, item, arrival, withShelter, onOpen }: Props) {
   const reading = useReading();
   const { markArrived, busy, refusal } = useReservationActions(reservation, item);
   const { label, tone } = ARRIVAL_LOOKS[arrival];
@@ -23,6 +23,7 @@ function DueRow({ id, name, reservation, item, arrival, onOpen }: Props) {
       tone={KIND_LOOKS.clients.tone}
       stripe={tone}
       title={name}
+      detail={withShelter ? item.name : undefined}
       onPress={() => onOpen(id)}
       action={
         <Button
@@ -39,7 +40,7 @@ function DueRow({ id, name, reservation, item, arrival, onOpen }: Props) {
         <Text variant="label" colour={tone}>
           {label}
         </Text>
-        {` · due ${expectedWords(reservation, item, reading)}`}
+        {` · ${arrival === 'overdue' ? 'due ' : ''}${expectedWords(reservation, item, reading)}`}
       </Text>
       {refusal && (
         <Text role="alert" variant="label" colour="bad">

@@ -37,7 +37,7 @@ export interface RosterLine extends Stay {
 
 const URGENCY = { overdue: 0, 'on-the-way': 1, arrived: 2 };
 
-/** Overdue first and arrived last, each by name. `names` are the clients' names, in the order of `stays`. */
+/** Overdue first and arrived last, each by shelter and name. `names` are the clients' names, in the order of `stays`. */
 export function rosterOf(stays: Stay[], names: string[], now: Date, timezone: string): RosterLine[] {
   const lines = stays.map((stay, index) => ({
     ...stay,
@@ -45,7 +45,7 @@ export function rosterOf(stays: Stay[], names: string[], now: Date, timezone: st
     name: names[index] ?? '',
     foldedName: fold(names[index] ?? ''),
   }));
-  return sortBy(lines, [({ item }) => item.name, ({ arrival }) => URGENCY[arrival], 'foldedName', 'id']);
+  return sortBy(lines, [({ arrival }) => URGENCY[arrival], ({ item }) => item.name, 'foldedName', 'id']);
 }
 
 export const searchRoster = (lines: RosterLine[], typed: string) =>
