@@ -1,3 +1,4 @@
+import { disableNetwork } from 'firebase/firestore';
 import { setServerClock } from '@/dev/adapters/server-clock';
 import { creation } from '@/domain/changes';
 import { HOUR } from '@/domain/local-time';
@@ -44,10 +45,10 @@ test('offline, an action is refused without being queued', async () => {
 });
 
 test('the result is in the store when the action resolves, with no listener to bring it', async () => {
-  await performAction((await openPhone(TEAM.worker)).workspace, 'requestReservation', ROSA);
-  const { id } = await until(() => phone.workspace.store.reservations.all()[0]);
-  await performAction(phone.workspace, 'approveReservation', { reservationId: id });
-  phone.workspace.replica.assume('reservations', await stored('reservations', id));
+  await disableNetwork(phone.workspace.server.live);
+  const { reservationId: id } = await assign();
+  const { createdAt: _created, decidedAt: _decided, updatedAt: _updated, ...facts } = await stored('reservations', id);
+  expect(phone.workspace.store.reservations.get(id)).toMatchObject(facts);
 
   await performAction(phone.workspace, 'releaseReservation', { reservationId: id, reason: 'no-show' });
   expect(phone.workspace.store.reservations.get(id)).toMatchObject({ state: 'cancelled', releaseReason: 'no-show' });

@@ -21,6 +21,8 @@ function fill(region) {
     inventoryId: 'harbor-house',
   });
   region.act(TEAM.coordinator, EVENING, 'approveReservation', request);
+  const stale = { clientId: 'jordan', inventoryId: 'northside-youth' };
+  region.act(TEAM.worker, new Date(+EVENING - DAY), 'requestReservation', stale);
   const lapsed = { clientId: 'walter', inventoryId: 'canal-respite' };
   region.act(TEAM.coordinator, new Date(+EVENING - DAY), 'assignReservation', lapsed);
 }
@@ -42,7 +44,7 @@ export const tour: Tour = {
     await button(worker, 'Release bed').click();
     await button(worker, 'Release now').click();
     await seeOnce(worker, 'Choose a reason', 'release');
-    await worker.goto('/client/hector');
+    await worker.goto('/client/jordan');
     await seeOnce(worker, 'Cancel request', 'requested');
     await worker.close();
 
