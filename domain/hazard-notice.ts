@@ -1,7 +1,10 @@
+import { uniq } from 'es-toolkit';
+import { z } from 'zod';
 import { coordinates } from './format';
 import { localTime, MINUTE, toClockTime } from './local-time';
-import type { Environment, Provider } from './records/organisation';
+import type { Environment, User } from './records/organisation';
 import type { Delivery, HazardReport } from './records/places';
+import { fold } from './search-text';
 
 /** All that a notice may draw on. It leaves the organisation, so nothing here names a client, a camp or a worker. */
 export type Sighted = Pick<HazardReport, 'type' | 'description' | 'lat' | 'lng' | 'accuracy' | 'createdAt'>;
@@ -31,7 +34,25 @@ export function noticeOf({ type, description, lat, lng, accuracy, createdAt }: S
   };
 }
 
-export const isByEmail = ({ contactChannel }: Pick<Provider, 'contactChannel'>) => /^mailto:/i.test(contactChannel);
+// Plain HTTP is accepted only where it never leaves the machine.
+const WEBHOOK = /^(https:\/\/|http:\/\/127\.0\.0\.1(:\d+)?\/)/i;
+
+/** How a provider's `contactChannel` reaches them. Null if it is neither one email address nor a secure URL. */
+export function routeOf(contactChannel: string) {
+  const address = contactChannel.trim().replace(/^mailto:/i, '');
+  if (z.email().safeParse(address).success) return { by: 'email', address } as const;
+  return WEBHOOK.test(address) && z.url().safeParse(address).success ? ({ by: 'webhook', address } as const) : null;
+}
+
+/** The names that a worker has typed into a description, perhaps without thinking of who will read it. */
+export const namesIn = (description: string, names: string[]) =>
+  uniq(names).filter(
+    (name) =>
+      fold(name) !== '' && ['', 's'].some((ending) => ` ${fold(description)} `.includes(` ${fold(name)}${ending} `)),
+  );
+
+export const mayResend = (user: Pick<User, 'id' | 'role'>, { ownerId }: HazardReport) =>
+  user.id === ownerId || user.role === 'coordinator';
 
 /** Longer than the function may run, so a delivery still `sending` by then was cut short. */
 export const SENDING_AT_MOST = 5 * MINUTE;

@@ -1,4 +1,6 @@
 import type { Look } from '@/constants/icons';
+import { routeOf } from '@/domain/hazard-notice';
+import type { Provider } from '@/domain/records/organisation';
 import type { Delivery } from '@/domain/records/places';
 
 /** For one provider, and for a report as a whole. */
@@ -8,3 +10,12 @@ export const DELIVERY_LOOKS: Record<Delivery['state'] | 'pending', Look> = {
   sent: { label: 'Sent', icon: 'check', tone: 'good' },
   failed: { label: 'Failed', icon: 'alert-circle-outline', tone: 'bad' },
 };
+
+/** Where a provider's notices go. A webhook's path may hold a token, so only its host is shown. */
+export function routeLook(provider: Provider | undefined): Pick<Look, 'label' | 'icon'> {
+  const route = provider && routeOf(provider.contactChannel);
+  if (!route) return { icon: 'help-circle-outline', label: 'No address' };
+  return route.by === 'email'
+    ? { icon: 'email-outline', label: route.address }
+    : { icon: 'web', label: `Their system at ${new URL(route.address).hostname}` };
+}

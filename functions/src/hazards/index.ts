@@ -1,1 +1,30 @@
-export {};
+import { z } from 'zod';
+import { mayResend } from '@/domain/hazard-notice';
+import { id } from '@/domain/records/fields';
+import { Refusal } from '@/domain/refusal';
+import { readRecord } from '@/domain/wire';
+import { memberCallable } from '@/functions/src/platform/callable';
+import { environmentOf } from '@/functions/src/platform/databases';
+import { onWritten } from '@/functions/src/platform/triggers';
+import { deliverHazard } from './deliver';
+
+const ROOM = { timeoutSeconds: 120, memory: '512MiB' } as const;
+
+export const sendHazard = onWritten(
+  'hazardReports/{id}',
+  async ({ environmentId, before, after }) =>
+    !before.exists && deliverHazard(await environmentOf(environmentId), after.id, 'untried'),
+  ROOM,
+);
+
+export const retryHazard = memberCallable(
+  z.object({ reportId: id }),
+  async ({ reportId }, { user, environment, db }) => {
+    const report = readRecord('hazardReports', await db.collection('hazardReports').doc(reportId).get());
+    if (!report.ownerId) throw new Refusal('not-found', 'This report is no longer on record.');
+    if (!mayResend(user, report))
+      throw new Refusal('not-allowed', 'Only the person who reported this, or a coordinator, can send it again.');
+    await deliverHazard(environment, reportId, 'failed');
+  },
+  ROOM,
+);

@@ -1,0 +1,11 @@
+import { randomBytes } from 'node:crypto';
+import { openInbox } from '@/dev/inbox';
+import { onStop, say } from '@/dev/launcher/processes';
+
+/** Gives the functions a mail server, and the sample providers a webhook. */
+export async function start() {
+  const inbox = await openInbox(randomBytes(32).toString('hex'));
+  onStop(inbox.close);
+  Object.assign(process.env, inbox.settings, { ROOFWARD_INBOX_URL: inbox.url });
+  say(`Hazard notices arrive at ${inbox.url}`);
+}

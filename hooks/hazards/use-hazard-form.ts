@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { useWorkspace } from '@/context/session';
+import { hazardChanges, hazardForm, type FilledHazard } from '@/domain/hazard-form';
+import { namesIn } from '@/domain/hazard-notice';
+import { sightingOf } from '@/domain/placed';
+import type { Encampment, Incident } from '@/domain/records/places';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { useGo } from '@/hooks/use-go';
+import { newId } from '@/services/ids';
+import type { Store } from '@/services/sync/store';
+
+/** The camp's name, and those of the people linked to it through incidents. */
+function namesAround(place: Encampment | Incident, { encampments, incidents, clients }: Store) {
+  const campId = 'typeId' in place ? place.encampmentId : place.id;
+  const linked = incidents
+    .all()
+    .filter(({ id, encampmentId }) => id === place.id || (campId && encampmentId === campId));
+  const people = linked.flatMap(({ clientIds }) => clientIds).flatMap((id) => clients.get(id) ?? []);
+  return [encampments.get(campId ?? '')?.name ?? '', ...people.flatMap(({ firstName, alias }) => [firstName, alias])];
+}
+
+/** A report is filled in, previewed and only then saved. */
+export function useHazardForm(place: Encampment | Incident) {
+  const go = useGo();
+  const { outbox, store } = useWorkspace();
+  const [preview, setPreview] = useState<{ report: FilledHazard; names: string[] } | null>(null);
+  const seenAt =
+    'typeId' in place ? { incidentId: place.id, encampmentId: null } : { incidentId: null, encampmentId: place.id };
+
+  const draft = useDraftForm({
+    key: `hazard/${place.id}`,
+    schema: hazardForm,
+    initial: { type: '', description: '', photos: [], position: sightingOf(place), providerIds: [] },
+    async save(report) {
+      const id = newId();
+      await outbox.save(...hazardChanges(id, report, seenAt));
+      setPreview(null);
+      go.replace('Hazard', { id });
+    },
+  });
+
+  const show = (report: FilledHazard) =>
+    setPreview({ report, names: namesIn(report.description, namesAround(place, store)) });
+  return {
+    ...draft,
+    preview,
+    openPreview: () => draft.form.handleSubmit(show)(),
+    closePreview: () => setPreview(null),
+  };
+}
+
+export type HazardForm = ReturnType<typeof useHazardForm>;
