@@ -30,6 +30,7 @@ async function sendNew(workspace: Workspace, entry: Entry, signal: AbortSignal) 
 
   // The staged files outlive their entry, in case the app ends before the entry is marked delivered.
   const thumbnail = await readStaged(workspace, key, 'thumbnail');
+  if (workspace.store.photos.get(key)?.removed !== false) return;
   await photoCacheOf(workspace).keep(key, 'whole', whole);
   if (thumbnail) await photoCacheOf(workspace).keep(key, 'thumbnail', thumbnail);
 }
