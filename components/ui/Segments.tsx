@@ -4,6 +4,7 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { lightHaptic } from '@/services/haptics';
 import type { Option } from './Choices';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -21,6 +22,9 @@ export function Segments<T extends string>({
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const [places, setPlaces] = useState<Partial<Record<T, LayoutRectangle>>>({});
+  const [offset, setOffset] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const beyond = { left: offset, right: contentWidth - width - offset };
   const open = places[value];
   useEffect(() => {
     if (open) scroller.current?.scrollTo({ x: Math.max(0, open.x + (open.width - width) / 2), animated: false });
@@ -36,6 +40,9 @@ export function Segments<T extends string>({
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.x)}
+        onContentSizeChange={(wide) => setContentWidth(wide)}
         contentContainerStyle={styles.row}
       >
         {options.map((option) => (
@@ -58,6 +65,14 @@ export function Segments<T extends string>({
           </Touchable>
         ))}
       </ScrollView>
+      {(['left', 'right'] as const).map(
+        (side) =>
+          beyond[side] > SPACE.small && (
+            <View key={side} style={[styles.more, { [side]: 0, backgroundColor: palette.card }]}>
+              <Icon name={`chevron-${side}`} size={16} colour="muted" />
+            </View>
+          ),
+      )}
     </View>
   );
 }
@@ -65,6 +80,7 @@ export function Segments<T extends string>({
 const styles = StyleSheet.create({
   track: { borderRadius: RADIUS.round, borderWidth: 1, overflow: 'hidden' },
   row: { flexGrow: 1, paddingHorizontal: SPACE.hair },
+  more: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center', pointerEvents: 'none' },
   target: { flexGrow: 1, borderRadius: RADIUS.round },
   pill: { borderRadius: RADIUS.round, paddingHorizontal: 10, paddingVertical: 11 },
 });

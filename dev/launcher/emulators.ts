@@ -1,6 +1,6 @@
 import { mkdir, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { mapValues, omit } from 'es-toolkit';
+import { mapValues, noop, omit } from 'es-toolkit';
 import { firebaseCli } from '@/admin/release/firebase-cli';
 import { CODEBASES } from '@/admin/release/function-bundles';
 import { LOOPBACK, PORTS } from '@/dev/local';
@@ -32,6 +32,8 @@ export async function startEmulators(folder: string, only: string, host: string)
     command: [...cli, 'emulators:start', '--only', only, '--project', PROJECT_ID, ...oneProcess],
     cwd: folder,
     env: { ...process.env, TMPDIR, NO_UPDATE_NOTIFIER: '1', FUNCTIONS_DISCOVERY_TIMEOUT: '90' },
+    // Stopped while still starting, the Firebase command leaves its Java process running. Usually nothing answers.
+    afterStop: () => fetch(`http://${LOOPBACK}:${PORTS.firestore}/shutdown`, { method: 'POST' }).catch(noop),
     ready: /All emulators ready/,
     echo: /^>(?!.*(Debugger|inspector|verification passed))|Error|ERROR|Failed to load|downloading/,
   });

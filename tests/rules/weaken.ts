@@ -13,6 +13,8 @@ import { WHO } from './who';
 const LINES = readFileSync('firestore.rules', 'utf8').split('\n');
 // The rules keep to one condition a line. Two functions return a path and the data instead.
 const CONDITION = /(?<=^\s*(?:return|&&|allow .*?: if) )(?!\/|request.resource.data;).*[^;[](?=;?$)/;
+// Left out: a save's membership, which its Activity needs too, and a rule that bites only outside `(default)`.
+const OUT_OF_REACH = /function isSave|match \/environments/;
 const ATTEMPTS = [...WHAT, ...WHO];
 
 async function install(lines: string[]) {
@@ -35,7 +37,10 @@ async function firstLetThrough(index: number) {
 }
 
 async function main() {
-  const conditions = [...LINES.entries()].filter(([, line]) => CONDITION.test(line));
+  const opens = (index) => LINES.slice(0, index).findLast((line) => !line.includes('let '));
+  const conditions = [...LINES.entries()].filter(
+    ([index, line]) => CONDITION.test(line) && !OUT_OF_REACH.test(opens(index)),
+  );
   let unnoticed = 0;
   for (const [index, line] of conditions) {
     await Promise.all([install(LINES.with(index, line.replace(CONDITION, 'true'))), prepare(ATTEMPTS)]);

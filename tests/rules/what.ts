@@ -40,14 +40,7 @@ const BAD_CREATES = {
   clients: [
     { firstName: ' ', alias: ' ' },
     ...each('birthYear', 1899, new Date().getFullYear() + 3, 1980.5),
-    ...[
-      { ownerId: 'colleague' },
-      { createdBy: 'colleague' },
-      { environmentId: 'rules-away' },
-      { createdAt: 1 },
-      { updatedAt: THEN },
-      { rev: 2 },
-    ],
+    ...[{ createdBy: 'colleague' }, { environmentId: 'rules-away' }, { createdAt: 1 }, { updatedAt: THEN }, { rev: 2 }],
     ...[{ photoKeys: [] }, { lastSeen: null }, { needs: [] }, { completedAssessmentIds: ['x'] }, { deleted: true }],
   ],
   encounters: [...gone('clientId'), ...POSITIONS, { at: 1 }, { chatChannel: 'incidents_known' }],
@@ -85,6 +78,10 @@ const BAD_CREATES = {
 };
 for (const [kind, flaws] of Object.entries(BAD_CREATES))
   for (const fields of flaws) add(`create with ${brief(fields)}`, false, creating(kind, 'owner', fields));
+for (const kind in BAD_CREATES) {
+  add('create in a colleague’s name', false, creating(kind, 'owner', { ownerId: 'colleague' }));
+  add('create with no Activity', false, creating(kind, 'owner', {}, { activity: null }));
+}
 add('every need at once', true, creating('needsReports', 'owner', { needs: NEEDS }));
 
 for (const fields of [

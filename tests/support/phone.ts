@@ -102,7 +102,11 @@ export async function openPhone(login: Login | null, { direct = false } = {}) {
   return phone;
 }
 
-export const closePhones = () => phones.splice(0).forEach((phone) => phone.kill());
+export async function closePhones() {
+  for (const phone of phones.splice(0)) phone.kill();
+  // The emulator fails a write that it tries to report to a listener that has only just gone.
+  await delay(200);
+}
 
 /** Polls until the check gives something truthy, and returns that. */
 export async function until<T>(check: () => T | Promise<T>, timeout = 60_000): Promise<T> {
