@@ -58,7 +58,7 @@ export function Bubble({ message, opensRun }: { message: Local<ChatMessage>; ope
         </Text>
         <Inline gap="hair" style={styles.stamp}>
           <Text variant="badge" colour={quiet} style={styles.time}>
-            {format.time(sentAt)}
+            {own && opensRun ? `You · ${format.time(sentAt)}` : format.time(sentAt)}
           </Text>
           {own && (
             <View accessible role="img" aria-label={mark.label}>

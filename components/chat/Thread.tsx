@@ -6,7 +6,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { QUERIES } from '@/domain/queries';
-import { threadOf } from '@/domain/thread';
+import type { ChatMessage } from '@/domain/records/chat';
+import { identityOf, openingsOf, threadOf } from '@/domain/thread';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { usePalette } from '@/hooks/use-palette';
@@ -36,12 +37,21 @@ function DayDivider({ date }: { date: string }) {
   );
 }
 
+function Line({ message, before }: { message: ChatMessage; before?: ChatMessage }) {
+  const { opensDay, opensRun } = openingsOf(message, before, useNow().timezone);
+  return (
+    <View>
+      {opensDay && <DayDivider date={opensDay} />}
+      <Bubble message={message} opensRun={opensRun} />
+    </View>
+  );
+}
+
 export function Thread({ channel, ref }: { channel: string; ref: Ref<FlatList> }) {
   const { muted } = usePalette();
-  const { timezone } = useNow();
   const source = useQuery(QUERIES.messagesIn(channel));
-  const lines = threadOf(source.records, timezone);
-  if (lines.length === 0) {
+  const messages = threadOf(source.records);
+  if (messages.length === 0) {
     return (
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <ListState source={source} empty={EMPTY} />
@@ -62,14 +72,9 @@ export function Thread({ channel, ref }: { channel: string; ref: Ref<FlatList> }
         role="log"
         aria-label="Messages"
         tabIndex={0}
-        data={lines}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item: { message, opensDay, opensRun } }) => (
-          <View>
-            {opensDay && <DayDivider date={opensDay} />}
-            <Bubble message={message} opensRun={opensRun} />
-          </View>
-        )}
+        data={messages}
+        keyExtractor={identityOf}
+        renderItem={({ item, index }) => <Line message={item} before={messages[index + 1]} />}
         windowSize={7}
         onEndReached={source.loadMore}
         onEndReachedThreshold={0.5}

@@ -1,4 +1,4 @@
-import { pick, upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit';
 import { setStringAsync } from 'expo-clipboard';
 import { Thumbnail } from '@/components/media/Thumbnail';
 import { Card } from '@/components/ui/Card';
@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { workLook } from '@/constants/work';
 import { useToast } from '@/context/toast';
 import type { Entry } from '@/domain/changes';
-import type { Fields } from '@/domain/records';
 import { subjectOf, wordsOf } from '@/domain/unsent';
 import { useRecordName } from '@/hooks/chat/use-record-name';
 import { useFormat } from '@/hooks/use-format';
@@ -18,6 +17,7 @@ import { useRecord } from '@/hooks/use-records';
 import { useTask } from '@/hooks/use-task';
 import { EntryActions } from './EntryActions';
 import { Excerpt } from './Excerpt';
+import { Versions } from './Versions';
 
 const PHOTO_SIZE = 72;
 
@@ -27,10 +27,9 @@ export function EntryCard({ entry }: { entry: Entry }) {
   const toast = useToast();
   const format = useFormat();
   const name = useRecordName(subjectOf(entry));
-  const record: Fields = { ...useRecord(kind, recordId) };
+  const record = useRecord(kind, recordId);
   const { label, icon, tone } = workLook(kind);
   const mine = wordsOf(fields, record);
-  const kept = state === 'conflict' ? wordsOf(pick(record, Object.keys(fields)), record) : mine;
   const copy = useTask(() => setStringAsync(mine).then(() => toast({ message: 'Copied' })));
   return (
     <Card>
@@ -42,13 +41,13 @@ export function EntryCard({ entry }: { entry: Entry }) {
         )}
         <Stack fill gap="none">
           <Text variant="strong">{activity ? upperFirst(activity.verb) : label}</Text>
-          <Text variant="secondary">{[name, format.moment(at)].filter(Boolean).join(' · ')}</Text>
+          {name ? <Text variant="secondary">{name}</Text> : null}
+          <Text variant="secondary">{format.moment(at)}</Text>
         </Stack>
         {mine ? <IconButton variant="outlined" icon="content-copy" label="Copy text" onPress={copy.run} /> : null}
       </Inline>
       <Notice tone={state === 'conflict' ? 'waiting' : 'bad'} title={reason} />
-      {kept !== mine && <Excerpt label="Kept" words={kept} />}
-      {mine || kept ? <Excerpt label={kept === mine ? undefined : 'Yours'} words={mine} /> : null}
+      {state === 'conflict' ? <Versions entry={entry} mine={mine} /> : mine !== '' && <Excerpt words={mine} />}
       <EntryActions entry={entry} />
     </Card>
   );

@@ -1,3 +1,5 @@
+import { NavigationRouteContext } from '@react-navigation/native';
+import { useContext } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { counted } from '@/domain/format';
 import { useAsOf } from '@/hooks/use-as-of';
@@ -12,8 +14,10 @@ export function SyncBanner() {
   const entries = useOutbox();
   const asOf = useAsOf();
   const stuck = entries.filter(({ state }) => state !== 'waiting').length;
-  const openUnsent = () => go.to('Unsent');
-  if (online) return stuck > 0 && <Notice title={`${counted(stuck, 'change')} not sent`} onPress={openUnsent} />;
+  const isThere = useContext(NavigationRouteContext)?.name === 'Unsent';
+  const openUnsent = isThere ? undefined : () => go.to('Unsent');
+  if (online)
+    return stuck > 0 && !isThere && <Notice title={`${counted(stuck, 'change')} not sent`} onPress={openUnsent} />;
   const title = ['Offline', asOf, entries.length > 0 && `${entries.length} to send`].filter(Boolean).join(' · ');
   return <Notice tone="waiting" icon="cloud-off-outline" title={title} onPress={openUnsent} />;
 }

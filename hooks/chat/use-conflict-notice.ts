@@ -14,7 +14,7 @@ export function useConflictNotice() {
   const tell = useEffectEvent(() =>
     toast({
       tone: 'info',
-      message: 'Another device changed the same record, and its version was kept.',
+      message: 'Another device’s version was kept.',
       action: { label: 'See yours', onPress: () => go.to('Unsent') },
     }),
   );

@@ -25,10 +25,11 @@ export function usePushes() {
     else if (subjectOfChannel(channel)) go.to('Chat', { channel });
   });
 
-  const isNews = useEffectEvent(
-    (address: PushAddress) =>
-      isMine(address) && !isEqual(navigation?.getCurrentRoute()?.params, { channel: address.channel }),
-  );
+  // In front, the app itself tells of an answer, and of a message in the open chat.
+  const isNews = useEffectEvent((address: PushAddress) => {
+    const { channel } = address;
+    return isMine(address) && !clientOfChannel(channel) && !isEqual(navigation?.getCurrentRoute()?.params, { channel });
+  });
 
   useEffect(() => keepRegistered(workspace, push), [workspace]);
   useEffect(() => push.onTap((address) => open(address)), []);

@@ -20,7 +20,7 @@ const MARKER = 'incidents_marker';
 const register = ({ workspace }, token) =>
   keepRegistered(workspace, { register: async () => token, unregister: asyncNoop });
 const act = ({ workspace }, name, input) => workspace.server.call(name, { actionId: randomUUID(), ...input });
-const shownOn = ({ workspace }) => threadOf(workspace.store.messages.all(), 'UTC').map(({ message }) => message.text);
+const shownOn = ({ workspace }) => threadOf(workspace.store.messages.all()).map(({ text }) => text);
 
 async function say(phone, text, channel = FLOOD) {
   await sendMessage(phone.workspace, channel, text);
@@ -202,7 +202,6 @@ describe('a phone’s token', () => {
   );
 
   test('gets nothing once an operator has signed its user out', async () => {
-    phone.kill();
     await db.doc('users/wren').update({ signedOutAt: new Date() });
     await say(await openPhone(coordinator), 'For Wren');
     expect(await takePushes()).toEqual([]);

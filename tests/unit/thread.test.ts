@@ -1,9 +1,12 @@
 import { HOUR, MINUTE } from '@/domain/local-time';
-import { threadOf } from '@/domain/thread';
+import { openingsOf, threadOf } from '@/domain/thread';
 
 const NOON = Date.parse('2027-01-05T12:00-08:00');
 const message = (key, after, more = {}) => ({ id: key, key, senderId: 'wren', sentAt: NOON + after, ...more });
-const oldestFirst = (...messages) => threadOf(messages, 'America/Los_Angeles').reverse();
+const oldestFirst = (...messages) =>
+  threadOf(messages)
+    .map((shown, index, thread) => ({ message: shown, ...openingsOf(shown, thread[index + 1], 'America/Los_Angeles') }))
+    .reverse();
 
 test('of several copies of a message, the first stored is shown, even while the phone still thinks it unsent', () => {
   const lines = oldestFirst(

@@ -24,11 +24,12 @@ export const dropToken = (user: DocumentReference, token: string) =>
 /** A phone that was logged out offline, or by an operator, could not clear its own token. */
 export async function tidyTokens({ db, before, after }: Written) {
   const was = fromWire<Partial<User>>(before.data() ?? {});
-  const { pushToken, signedOutAt } = fromWire<Partial<User>>(after.data() ?? {});
+  const { pushToken, active, signedOutAt } = fromWire<Partial<User>>(after.data() ?? {});
   const registeredAt = after.updateTime;
   if (!pushToken || !registeredAt) return;
   if (pushToken === was.pushToken) {
-    if (signedOutAt && signedOutAt !== was.signedOutAt) await dropToken(db.doc(`users/${after.id}`), pushToken);
+    const isShutOut = !active || (signedOutAt && signedOutAt !== was.signedOutAt);
+    if (isShutOut) await dropToken(db.doc(`users/${after.id}`), pushToken);
     return;
   }
   const holdersIn = (id: string) => databaseOf(id).collection('users').where('pushToken', '==', pushToken).get();
