@@ -51,9 +51,9 @@ test('check 5: a message appears live on a second device, which gets a push in t
   });
   await expect(b).toHaveURL(CHAT);
   await expect(shown(b, 'Bring boots')).toBeVisible();
-  expect(await pushesSent()).toMatchObject([
-    { userId: colleague.id, token: await tokenOf(colleague), channel: CHANNEL },
-  ]);
+  await expect
+    .poll(pushesSent)
+    .toMatchObject([{ userId: colleague.id, token: await tokenOf(colleague), channel: CHANNEL }]);
 });
 
 test('chat: older messages load on scroll, and a queued message and a draft survive a restart offline', async ({
