@@ -6,6 +6,8 @@ import { STREET_CREDIT, TURN_ICONS } from '@/constants/directions';
 import type { Cue } from '@/domain/directions/guidance';
 import { useFormat } from '@/hooks/use-format';
 
+const reached = (cue?: Cue) => (cue && cue.turn !== 'head' ? cue.metres : 0);
+
 export function StepsSheet({ cues, summary, onClose }: { cues: Cue[]; summary: string; onClose(): void }) {
   const format = useFormat();
   return (
@@ -18,7 +20,11 @@ export function StepsSheet({ cues, summary, onClose }: { cues: Cue[]; summary: s
             tone={turn === 'arrive' ? 'good' : 'primary'}
             stripe={index === 0 ? 'primary' : undefined}
             title={instruction}
-            detail={`${turn === 'head' ? 'For' : 'In'} ${format.distance(metres)}`}
+            detail={
+              turn === 'head'
+                ? `For ${format.distance(metres)}`
+                : `After ${format.distance(metres - reached(cues[index - 1]))}`
+            }
           />
         ))}
       </Rows>

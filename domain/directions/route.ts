@@ -24,7 +24,7 @@ export interface Route {
 export const NO_ROUTE = {
   offline: 'You are offline',
   unreachable: 'The route did not load',
-  'no-streets': 'Street routes are not set up here',
+  'no-streets': 'Street routes are not available here',
   'outside-streets': 'This trip lies outside the street data',
   'too-far': 'This trip is too long for a street route',
   'no-way': 'No street leads any closer',

@@ -6,11 +6,11 @@ import type { MapCamera } from '@/services/map/camera';
 import type { Journey } from './use-journey';
 
 /** Shows the whole way until the traveller is under way, then follows them. Moving the map by hand stops both. */
-export function useRouteCamera({ here, guidance, mode }: Journey, { lat, lng }: Position) {
+export function useRouteCamera({ here, guidance, stage, mode }: Journey, { lat, lng }: Position) {
   const camera = useRef<MapCamera>(null);
   const [chosen, setView] = useState<'whole' | 'close' | 'free'>();
   const [height, setHeight] = useState(0);
-  const view = chosen ?? (guidance?.cues[0].turn === 'head' ? 'whole' : 'close');
+  const view = chosen ?? (guidance?.cues[0].turn === 'head' || stage === 'arrived' ? 'whole' : 'close');
 
   useEffect(() => {
     if (!here || !guidance) return;
