@@ -2,7 +2,6 @@ import { countBy, identity, sortBy } from 'es-toolkit';
 import { columns, refuse, say, type Outcome } from '@/admin/cli/output';
 import type { Target, TargetOptions } from '@/admin/cli/target';
 import type { Layout } from '@/admin/table/header';
-import { IMPORT_LIMITS } from '@/admin/table/limits';
 import { readTable, type Problem, type Table, type TableOptions } from '@/admin/table/table';
 import { counted } from '@/domain/format';
 import { Refusal } from '@/domain/refusal';
@@ -24,7 +23,7 @@ const PROBLEMS_SHOWN = 100;
 function explain<F extends string>({ header: { sheet, index, labels, places }, notes }: Table<F>) {
   const used = new Set(places.values());
   const unused = labels.filter((label, place) => label && !used.has(place));
-  say(`Read ${sheet.description}, with the header on row ${index + 1}:`);
+  say(`Read ${sheet.description}; the header is on row ${index + 1}:`);
   say(columns([...places].map(([field, place]) => [field, '←', labels[place] ?? ''])));
   if (unused.length > 0) say(`Not used: ${unused.join(', ')}`);
   for (const note of notes) say(note);
@@ -38,11 +37,6 @@ export async function readItems<F extends string, Item>(
   try {
     const table = await readTable(file, importer, options);
     const items = importer.read(table);
-    if (items.length > IMPORT_LIMITS.items) {
-      refuse(
-        `One import takes at most ${counted(IMPORT_LIMITS.items, 'item')}. Split the file, or choose rows with --only`,
-      );
-    }
     return { items, problems: sortBy(table.problems, ['row']), table };
   } catch (error) {
     if (error instanceof Refusal) return { items: [], problems: [{ row: 1, message: error.message }] };

@@ -55,7 +55,7 @@ export const importer: Importer<Column, Template> = {
   read(table) {
     const templates = new Map<string, Template>();
     let title: string | undefined;
-    table.collect((row) => {
+    return table.collect((row) => {
       // A title is often written once, or in a merged cell, beside its first question.
       title = row.read('title', upTo(LIMITS.caption)) ?? title ?? row.missing('title');
       const question = questionOf(row);
@@ -64,8 +64,8 @@ export const importer: Importer<Column, Template> = {
         refuse(`A template has at most ${LIMITS.questions} questions`);
       template.questions.push({ id: `q${template.questions.length + 1}`, ...question });
       templates.set(keyOf(title), template);
+      return template.questions.length === 1 ? template : undefined;
     });
-    return [...templates.values()];
   },
 
   toLine: ({ title, questions }) => [title, counted(questions.length, 'question')],

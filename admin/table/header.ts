@@ -47,7 +47,7 @@ export function findHeader<F extends string>(
   const required = [...demanded.map((field) => [field]), ...layout.required];
 
   function consider(sheet: Sheet, row: string[], index: number) {
-    const labels = row.map((cell) => tidy(cell.slice(0, 200)));
+    const labels = row.slice(0, IMPORT_LIMITS.columns).map((cell) => tidy(cell.slice(0, 200)));
     const spellings = [labels.map(keyOf), labels.map(withoutAside).map(keyOf)];
     const places = new Map<F, number>();
     for (const [field, wanted] of keys) {

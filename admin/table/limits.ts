@@ -3,6 +3,7 @@ export const IMPORT_LIMITS = {
   /** A workbook is a zip file, and can hold far more than its size shows. */
   unpackedMegabytes: 200,
   rows: 100_000,
+  columns: 1_000,
   /** How far down the header may be. */
   headerRow: 50,
   /** An import is one commit, which Firestore caps at 10 MiB. */

@@ -18,15 +18,21 @@ export interface Sheet {
 
 const SEPARATORS = { commas: ',', semicolons: ';', tabs: '\t', bars: '|' };
 
-function textSheets(bytes: Buffer, encoding = isUtf8(bytes) ? 'UTF-8' : String(detect(bytes))): Sheet[] {
+function textSheets(bytes: Buffer, stated?: string): Sheet[] {
+  const encoding = stated ?? (isUtf8(bytes) ? 'UTF-8' : String(detect(bytes)));
   if (!encodingExists(encoding)) refuse(`Text in ${encoding} cannot be read. Save the list as CSV in UTF-8`);
   const text = decode(bytes, encoding).replace(/\r\n?/g, '\n');
+  if (text.slice(0, 4_000).split(/[^\P{C}\s]/u).length > 50) refuse('This is neither CSV nor an .xlsx workbook');
+  // Only UTF encodings identify themselves, and only a person can tell whether a name came out right.
+  const [doubtful] = stated || encoding.startsWith('UTF') ? [] : (/\w{0,20}[^\0-~]\w{0,20}/.exec(text) ?? []);
+  const doubt = doubtful ? ` (if “${doubtful}” is misspelt, give --encoding)` : '';
+
   return Object.entries(SEPARATORS).map(([separators, delimiter]) => ({
-    description: `${encoding} text with ${separators}`,
+    description: `${encoding} text${doubt} with ${separators}`,
     read(preview) {
       // People type a space after the separator, which would hide the quote that follows it.
-      const quoted = new RegExp(`(^|${escapeRegExp(delimiter)}) *("[^"]*(?:""[^"]*)*")`, 'gm');
-      const tight = text.includes(' "') ? text.replace(quoted, '$1$2') : text;
+      const quoted = new RegExp(`(?:(^|${escapeRegExp(delimiter)}) *|(?<="))("[^"]*")`, 'gm');
+      const tight = text.includes(' "') && text.includes(`${delimiter} `) ? text.replace(quoted, '$1$2') : text;
       const { data, errors } = Papa.parse<string[]>(tight, { delimiter, newline: '\n', preview, fastMode: false });
       return { rows: data, brokenQuoteAt: errors[0]?.row };
     },

@@ -1,4 +1,5 @@
 import { refuse } from '@/admin/cli/output';
+import { counted } from '@/domain/format';
 import { Refusal } from '@/domain/refusal';
 import { keyOf, quoted, tidy } from './cells';
 import { findHeader, type Header, type Layout } from './header';
@@ -54,7 +55,8 @@ export class Row<F extends string> {
   }
 
   missing(field: F): never {
-    return refuse(`${labelOf(this.header, field)} is empty`);
+    const text = tidy(this.raw(field));
+    return refuse(`${labelOf(this.header, field)} ${text ? `needs a value in place of ${quoted(text)}` : 'is empty'}`);
   }
 }
 
@@ -71,15 +73,20 @@ export class Table<F extends string> {
 
   /** Reads every row. One that is refused becomes a problem, so that all are named in one run. */
   collect<T>(read: (row: Row<F>) => T | undefined): T[] {
-    return this.rows.flatMap((row) => {
+    const items: T[] = [];
+    for (const row of this.rows) {
       try {
-        return read(row) ?? [];
+        const item = read(row);
+        if (item) items.push(item);
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         this.problems.push({ row: row.number, message: error.message });
-        return [];
       }
-    });
+      if (items.length > IMPORT_LIMITS.items) {
+        refuse(`One import takes at most ${counted(IMPORT_LIMITS.items, 'item')}. Split the file, or use --only`);
+      }
+    }
+    return items;
   }
 }
 
@@ -112,7 +119,10 @@ export async function readTable<F extends string>(file: string, layout: Layout<F
 
   const header = findHeader(sheets, layout, options.map);
   const { rows, brokenQuoteAt } = header.sheet.read(IMPORT_LIMITS.rows + 1);
-  if (rows.length > IMPORT_LIMITS.rows) refuse(`The file has over ${IMPORT_LIMITS.rows.toLocaleString('en')} rows`);
+  if (rows.length > IMPORT_LIMITS.rows) refuse(`The file has over ${counted(IMPORT_LIMITS.rows, 'row')}`);
+  if (rows[header.index]?.some((cell, place) => cell && place >= IMPORT_LIMITS.columns)) {
+    refuse(`The file has over ${counted(IMPORT_LIMITS.columns, 'column')}`);
+  }
 
   const table = new Table(header);
   const isWanted = rowFilter(header, options.only);

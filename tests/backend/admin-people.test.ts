@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync, statSync } from 'node:fs';
 import { LOOPBACK, PORTS } from '@/dev/local';
-import { PROJECT_ID } from '@/dev/project';
+import { PROJECT_ID, REGION } from '@/dev/project';
 import { edit } from '@/domain/changes';
 import { localTime } from '@/domain/local-time';
 import { writeMedia } from '@/functions/src/media/store';
@@ -76,15 +76,16 @@ async function tokenOf({ session: { backend } }) {
     Authorization: `Bearer ${await backend.auth.currentUser.getIdToken()}`,
     'Content-Type': 'application/json',
   };
+  const functions = `http://${LOOPBACK}:${PORTS.functions}/${PROJECT_ID}/${REGION}`;
   const requests = [
     [
       `http://${LOOPBACK}:${PORTS.firestore}/v1/projects/${PROJECT_ID}/databases/${TEST_REGION.id}/documents/clients/rosa`,
     ],
     [
-      `${backend.functionsUrl}/getServerTime`,
+      `${functions}/getServerTime`,
       { method: 'POST', body: JSON.stringify({ data: { environmentId: TEST_REGION.id } }) },
     ],
-    [`${backend.functionsUrl}/media/${TEST_REGION.id}/face-rosa`],
+    [`${functions}/media/${TEST_REGION.id}/face-rosa`],
   ];
   return () => Promise.all(requests.map(async ([url, options]) => (await fetch(url, { headers, ...options })).status));
 }

@@ -11,7 +11,8 @@ export const inService = yesOrNo(
   'inactive, closed, temporarily closed, permanently closed, retired, suspended',
 );
 
-export const mentionsAbuse = (text = '') => /\bdv\b|domestic[ _-](violence|abuse)/.test(plain(text));
+export const mentionsAbuse = (text = '') =>
+  /(?<!\bno[nt]?[ -])(\bdv\b|domestic[ _-](violence|abuse))/.test(plain(text));
 export const isAbuseMark = (cell: string) =>
   /^\W*(dv|domestic[\s_-](violence|abuse))( shelter| refuge)?\W*$/i.test(cell.normalize('NFKC'));
 

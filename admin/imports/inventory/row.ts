@@ -1,6 +1,6 @@
 import { isEqual, isUndefined, omitBy } from 'es-toolkit';
 import { refuse } from '@/admin/cli/output';
-import { decimal, quoted, wholeNumber } from '@/admin/table/cells';
+import { decimal, keyOf, quoted, wholeNumber } from '@/admin/table/cells';
 import { parseDays, parseHours } from '@/admin/table/hours';
 import { labelOf, type Row, type Table } from '@/admin/table/table';
 import { morningTime, timeOfDay } from '@/admin/table/times';
@@ -59,10 +59,19 @@ function positionOf(row: Row<Column>, [north, east]: [Column, Column]) {
   return { lat: lat ?? row.missing(north), lng: lng ?? row.missing(east) };
 }
 
-function isConfidential(row: Row<Column>) {
-  if (row.cells.some(facts.isAbuseMark) || [row.text('type'), row.text('serves')].some(facts.mentionsAbuse))
+/** A mark always counts. A name only suggests a refuge, so the confidential column can overrule it. */
+function isConfidential(row: Row<Column>, { header, notes }: Table<Column>) {
+  const stated = row.read('confidential', facts.confidential);
+  if (!facts.mentionsAbuse(row.cells.join())) return stated;
+  const describesGuests = (place: number) =>
+    /popul|serve|gender|type|categor|sector/.test(keyOf(header.labels[place] ?? ''));
+  if (row.cells.some((cell, place) => (describesGuests(place) ? facts.mentionsAbuse : facts.isAbuseMark)(cell)))
     return true;
-  return row.read('confidential', facts.confidential) ?? (facts.mentionsAbuse(row.text('name')) || undefined);
+  if (stated !== undefined || facts.mentionsAbuse(row.raw('name'))) return stated ?? true;
+  notes.add(
+    `Row ${row.number} mentions domestic violence, but is not marked. If it is a refuge, add a Confidential column.`,
+  );
+  return undefined;
 }
 
 export function listingReader(table: Table<Column>) {
@@ -88,7 +97,7 @@ export function listingReader(table: Table<Column>) {
       /^(c|n|u|current|new|under development)\W*$/i.exec(text)?.[0][0]?.toUpperCase(),
     );
     const unbuilt = stage === 'U';
-    const confidential = isConfidential(row);
+    const confidential = isConfidential(row, table);
     const ages = fact(row, 'ages', facts.ageRange);
     const fields = {
       name: unbuilt ? `${name} (under development)` : name,

@@ -102,6 +102,17 @@ describe('inventory', () => {
     expect(out + err).not.toMatch(/Secret|43\.123/);
   });
 
+  test.each([
+    ['Haven,DV - survivors,no,', true],
+    ['County Domestic Violence Shelter,,,', true],
+    ['DV Smith House,,no,', false],
+    ['Quay,Non-DV,,', false],
+    ['Quay,,,Refer DV cases to the hotline', false],
+  ])('confidential: %s', async (line, confidential) => {
+    const { items } = await read('Beds,Name,Special population,Confidential,Notes', `1,${line}`);
+    expect(items).toMatchObject([{ confidential }]);
+  });
+
   test('rows that share a name lose no beds', async () => {
     const found = await read(
       'Organization Name,Project Name,Address,Inventory Type,Total Beds',
