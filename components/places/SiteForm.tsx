@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { bound } from '@/components/casework/bound';
+import { FormScreen } from '@/components/casework/FormScreen';
 import { PositionPicker } from '@/components/map/PositionPicker';
 import { PhotoField } from '@/components/media/PhotoField';
-import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
 import { KIND_LOOKS } from '@/constants/icons';
 import { SITE_PROMPTS } from '@/constants/map';
 import { LIMITS } from '@/domain/limits';
@@ -18,29 +18,21 @@ interface Props {
 }
 
 export function SiteForm({ form, children }: Props) {
-  const { kind, isNew, control, submit, busy, error } = form;
-  const position = useController({ control, name: 'position' });
-  const photos = useController({ control, name: 'photos' });
+  const { kind, isNew, control } = form;
+  const position = bound(useController({ control, name: 'position' }));
+  const photos = bound(useController({ control, name: 'photos' }));
   const noun = KIND_LOOKS[kind].label.toLowerCase();
   const prompts = SITE_PROMPTS[kind];
   return (
-    <Screen
+    // The map may have scrolled away, so its error is repeated beside the button.
+    <FormScreen
       title={`${isNew ? 'New' : 'Edit'} ${noun}`}
-      footer={
-        <>
-          <Notice title={error} />
-          <Button label={`Save ${noun}`} busy={busy} onPress={submit} />
-        </>
-      }
+      saveLabel={`Save ${noun}`}
+      draft={form}
+      problems={<Notice title={form.error ?? (position.error && `The ${noun} needs a position`)} />}
     >
       {children}
-      <PositionPicker
-        label="Position"
-        kind={kind}
-        value={position.field.value}
-        onChange={position.field.onChange}
-        error={position.fieldState.error?.message}
-      />
+      <PositionPicker label="Position" kind={kind} {...position} />
       <FormField
         control={control}
         name="name"
@@ -56,7 +48,7 @@ export function SiteForm({ form, children }: Props) {
         placeholder={prompts.description}
         multiline
       />
-      {isNew && <PhotoField parentKind={kind} value={photos.field.value} onChange={photos.field.onChange} />}
-    </Screen>
+      {isNew && <PhotoField parentKind={kind} {...photos} />}
+    </FormScreen>
   );
 }

@@ -55,7 +55,7 @@ function cluster(patches: Patch[], zoom: number): PinGroup[] {
  * would have to be built again whenever anyone is seen somewhere new.
  */
 export function groupsIn(trees: readonly PinTree[], viewport: Viewport, zoom = stepOf(viewport.zoom)): PinGroup[] {
-  const bounds = boundsOf(viewport, MAP.margin / 2, 2 * MAP.margin);
+  const bounds = boundsOf(viewport, MAP.margin, 2 * MAP.margin);
   const patches = trees.flatMap((tree) => tree.patchesIn(bounds, PATCH_POINTS * degreesPerPoint(zoom)));
   // Clusters grow from the fullest patches, so they keep their places as the map is dragged.
   const groups = cluster(
