@@ -1,7 +1,7 @@
 import type { Encampment } from '@/domain/records/places';
 import type { Look } from './icons';
 
-export const ZOOM = { widest: 3, district: 13, streets: 15, blocks: 16, close: 17, closest: 19 } as const;
+export const ZOOM = { widest: 3, streets: 15, blocks: 16, close: 17, closest: 19 } as const;
 
 export const MAP = {
   /** With the location dot, the chosen pin and a dropped one, that makes 200 markers. */
@@ -28,9 +28,9 @@ const light = {
 };
 
 const dark: typeof light = {
-  land: '#18201F',
-  street: '#2F3B39',
-  park: '#1D3627',
+  land: '#0F1514',
+  street: '#2A3533',
+  park: '#182E21',
   water: '#16384A',
   name: '#A8B5B2',
 };

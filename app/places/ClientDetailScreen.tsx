@@ -23,7 +23,7 @@ export function ClientDetailScreen({ route }: ScreenProps<'ClientDetail'>) {
   return (
     <PlaceDetail
       record={client}
-      when="where they were last seen"
+      when="last seen here"
       buttons={
         latest
           ? [{ label: 'Chat', icon: 'chat-outline', onPress: () => go.to('Chat', { channel: latest.chatChannel }) }]

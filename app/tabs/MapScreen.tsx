@@ -37,6 +37,7 @@ function LiveMap({ inFront }: { inFront: boolean }) {
       <RegionMap
         ref={camera}
         centre={chosen?.position ?? here ?? defaultCenter}
+        zoom={ZOOM.streets}
         insets={{ top: top + SIZE.touch, bottom }}
         here={here}
         kinds={kinds}
@@ -49,8 +50,8 @@ function LiveMap({ inFront }: { inFront: boolean }) {
         <KindFilter value={kinds} onChange={filter} />
         {inFront && <MapNotices />}
       </Stack>
-      <Stack style={[styles.floating, { bottom, paddingHorizontal: SPACE.hair }]}>
-        <MapButtons onRecentre={(on) => camera.current?.moveTo(on, ZOOM.blocks)} />
+      <Stack style={[styles.floating, { bottom }]}>
+        <MapButtons onRecentre={(on) => camera.current?.moveTo(on, ZOOM.streets)} />
         {chosen && inFront && (
           <PreviewCard place={chosen} here={here} onHeight={setCardHeight} onClose={() => choose()} />
         )}

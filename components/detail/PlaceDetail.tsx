@@ -17,6 +17,8 @@ import { useRecords } from '@/hooks/use-records';
 import { placeOf, type Mapped } from '@/services/map/place';
 import { Coordinates } from './Coordinates';
 
+// The header may cut a longer name short, so it is also written out in full.
+const HEADER_CHARACTERS = 28;
 const FORM_OF = { clients: 'ClientForm', encampments: 'EncampmentForm', incidents: 'IncidentForm' } as const;
 
 interface Props {
@@ -71,6 +73,7 @@ export function PlaceDetail({ record, when, buttons, fact, footer, children }: P
         </Inline>
       )}
       <RecordPhotos parentKind={kind} parentId={id} />
+      {name.length > HEADER_CHARACTERS && <Text variant="strong">{name}</Text>}
       {description ? <Text selectable>{description}</Text> : null}
       <ButtonRow>
         {position && <Button icon="directions" label="Directions" onPress={() => go.to('Directions', { kind, id })} />}

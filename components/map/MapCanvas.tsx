@@ -31,7 +31,7 @@ export function MapCanvas({
   zoom = ZOOM.blocks,
   here,
   style,
-  label = 'Map',
+  label = 'Street map',
   insets = NO_INSETS,
   markers = NONE,
   lines = NONE,

@@ -1,6 +1,9 @@
+import { View } from 'react-native';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Notice } from '@/components/ui/Notice';
+import { floating, RADIUS } from '@/constants/theme';
 import { usePinSource } from '@/hooks/places/use-pin-source';
+import { usePalette } from '@/hooks/use-palette';
 import { usePosition } from '@/hooks/use-position';
 import { useRecords } from '@/hooks/use-records';
 import { LocationOff } from './LocationOff';
@@ -11,7 +14,7 @@ export function MapNotices() {
   const { status, retry } = usePinSource();
   const sites = useRecords('encampments').length + useRecords('incidents').length;
   return (
-    <>
+    <View style={[{ gap: 2, borderRadius: RADIUS.control }, floating(usePalette())]}>
       <SyncBanner />
       {location.status === 'off' && <LocationOff onPress={location.retry} />}
       {status === 'failed' && <Notice title="Some pins did not load" detail="Tap to retry." onPress={retry} />}
@@ -26,6 +29,6 @@ export function MapNotices() {
           detail="Use + to report an incident."
         />
       )}
-    </>
+    </View>
   );
 }

@@ -1,4 +1,3 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
 import { attempt } from 'es-toolkit';
 import { Map as LibreMap, Marker, type LngLat } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -27,6 +26,17 @@ const OPTIONS = {
   trackResize: false,
 } as const;
 
+// All that is needed of MapLibre's style sheet.
+const FRAME = {
+  position: 'absolute',
+  inset: 0,
+  zIndex: 0,
+  overflow: 'clip',
+  touchAction: 'none',
+  userSelect: 'none',
+} as const;
+const MARKER = { position: 'absolute', top: 0, left: 0, cursor: 'pointer' } as const;
+
 function BrowserMarker({ map, marker }: { map: LibreMap; marker: MapMarker }) {
   const { position, label, shape, onPress, onDrop } = marker;
   const element = useRef<HTMLDivElement>(null);
@@ -52,7 +62,7 @@ function BrowserMarker({ map, marker }: { map: LibreMap; marker: MapMarker }) {
         role={onPress ? 'button' : 'img'}
         aria-label={label}
         onClick={onPress}
-        style={{ zIndex: layerOf(marker), cursor: 'pointer', pointerEvents: onPress || onDrop ? 'auto' : 'none' }}
+        style={{ ...MARKER, zIndex: layerOf(marker), pointerEvents: onPress || onDrop ? 'auto' : 'none' }}
       >
         <MarkerArt {...artOf(marker)} />
       </div>
@@ -121,7 +131,7 @@ export function MapSurface({ label, aim, start, size, insets, markers, lines, ..
     </Text>
   ) : (
     <>
-      <div ref={container} style={{ position: 'absolute', inset: 0, zIndex: 0 }} />
+      <div ref={container} style={FRAME} />
       <div hidden>{map && markers.map((marker) => <BrowserMarker key={marker.id} map={map} marker={marker} />)}</div>
     </>
   );

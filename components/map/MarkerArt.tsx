@@ -23,6 +23,7 @@ export function MarkerArt({ shape, count = 0, tone = 'primary', icon = 'circle-m
   const body = {
     ...square(side),
     borderRadius: side / 2,
+    borderBottomRightRadius: shape ? side / 2 : 2,
     backgroundColor: paint,
     borderColor: shape === 'dot' ? palette.onHeader : palette.card,
     boxShadow: `1px 1px 3px ${tint(palette.shadow, 0.3)}`,
@@ -46,5 +47,5 @@ const styles = StyleSheet.create({
   box: { alignItems: 'center', justifyContent: 'center' },
   halo: { position: 'absolute', inset: 0, borderRadius: RADIUS.round },
   body: { position: 'absolute', borderWidth: 2 },
-  teardrop: { borderBottomRightRadius: 2, transform: [{ rotate: '45deg' }] },
+  teardrop: { transform: [{ rotate: '45deg' }] },
 });

@@ -10,12 +10,12 @@ import { floating } from '@/constants/theme';
 import { counted } from '@/domain/format';
 import { away, dotted } from '@/domain/place-words';
 import type { Position } from '@/domain/records/fields';
+import { useBackKey } from '@/hooks/use-back-key';
 import { useFormat } from '@/hooks/use-format';
 import { useGo } from '@/hooks/use-go';
 import { usePalette } from '@/hooks/use-palette';
 import type { Place } from '@/services/map/place';
 import { iconOf } from './place-markers';
-import { useBackKey } from '@/hooks/use-back-key';
 
 interface Props {
   place: Place;

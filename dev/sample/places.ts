@@ -62,7 +62,7 @@ const INCIDENTS = [
     id: 'yard-notice',
     typeId: 'clearance-notice',
     name: 'Clearance notice',
-    at: spot(-330, -830),
+    at: spot(-250, -880),
     hoursAgo: 27,
     camp: 'rail-yard',
     client: 'pete',

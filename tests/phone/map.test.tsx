@@ -13,7 +13,7 @@ import { openApp } from './support/open-app';
 
 const button = (name) => screen.findByRole('button', { name });
 const press = async (name) => fireEvent.press(await button(name));
-const map = (label = 'Map') => screen.getByLabelText(label);
+const map = (label = 'Street map') => screen.getByLabelText(label);
 const at = ({ lat, lng }, more = {}) => ({ nativeEvent: { coordinate: { latitude: lat, longitude: lng }, ...more } });
 const pause = (time) => act(() => delay(time));
 const saved = ({ outbox }, count = 1) => waitFor(() => (expect(outbox.all()).toHaveLength(count), outbox.all().at(-1)));
