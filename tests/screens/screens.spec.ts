@@ -30,6 +30,8 @@ for (const { name, walk } of TOURS) {
     // One picture for each state: light and dark, at both widths.
     async function see(page, state) {
       const shots = [];
+      // A phone has no pointer to hover with.
+      await page.mouse.move(0, 0);
       for (const { colorScheme, size, left } of VIEWS) {
         await page.emulateMedia({ colorScheme });
         await page.setViewportSize(size);
