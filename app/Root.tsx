@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { reloadAppAsync } from 'expo';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
@@ -21,9 +22,11 @@ import { SignedIn } from './SignedIn';
 void SplashScreen.preventAutoHideAsync();
 
 function Gate({ onCrash }: { onCrash?: ReportCrash }) {
-  const { starting, workspace } = useStore(useSession().state);
+  const { state, started } = useSession();
+  const { starting, workspace } = useStore(state);
+  const [failedToStart, setFailedToStart] = useState(false);
   const [fontsLoaded, fontError] = useFonts(MaterialCommunityIcons.font);
-  const ready = !starting && (fontsLoaded || fontError !== null);
+  const ready = (!starting || failedToStart) && (fontsLoaded || fontError !== null);
   const [sawSignIn, setSawSignIn] = useState(false);
   if (!starting && !workspace && !sawSignIn) setSawSignIn(true);
   const [crashed, setCrashed] = useState(false);
@@ -31,8 +34,15 @@ function Gate({ onCrash }: { onCrash?: ReportCrash }) {
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
+  useEffect(() => {
+    started.catch((error) => {
+      setFailedToStart(true);
+      void onCrash?.('promise', error);
+    });
+  }, [started, onCrash]);
 
   if (!ready) return null;
+  if (starting) return <CrashScreen onRecover={reloadAppAsync} />;
   // The prompt stands outside the boundary: a version that keeps crashing is the one that most needs it.
   return (
     <>

@@ -1,5 +1,7 @@
 import path from 'node:path';
 import { Command } from 'commander';
+import { typedPath } from '@/admin/cli/command';
+import { say } from '@/admin/cli/output';
 import { parseOrRefuse } from '@/domain/changes';
 import { counted } from '@/domain/format';
 import { id } from '@/domain/records/fields';
@@ -19,7 +21,6 @@ export const buildStreets = new Command('build-streets')
   .option('--keep-left', 'traffic drives on the left')
   .action(async (file: string, { environment = SHARED_SET, keepLeft }: Options) => {
     const target = path.join(STREET_DATA, parseOrRefuse(id, environment));
-    const extract = path.resolve(process.env.INIT_CWD ?? '', file);
-    const { tiles, bytes } = await buildTiles(extract, target, { keepLeft, onProgress: console.error });
+    const { tiles, bytes } = await buildTiles(typedPath(file), target, { keepLeft, onProgress: say });
     console.log(`Built ${counted(tiles, 'tile')} (${(bytes / 1e6).toFixed(1)} MB) in ${target}. Deploy to use them.`);
   });

@@ -7,7 +7,7 @@ import { Backdrop } from './Backdrop';
 import { KeptWork, LeaveButton } from './KeptWork';
 
 /** When a crash comes `again`, Log out is offered too, as it clears the phone's copy of the records. */
-export function CrashScreen({ again, onRecover }: { again: boolean; onRecover(): void }) {
+export function CrashScreen({ again, onRecover }: { again?: boolean; onRecover(): void }) {
   const workspace = useStore(useSession().state, (state) => state.workspace);
   return (
     <Backdrop>

@@ -8,7 +8,7 @@ export const OFF_ROUTE = 50;
 export const CLOSE = 25;
 const ROUGHEST_ARRIVAL = 100;
 /** Metres a second, on foot over rough ground. */
-const OFF_ROAD_PACE = 1;
+export const OFF_ROAD_PACE = 1;
 
 /** A straight piece of the way. `start` is the metres that come before it. */
 interface Piece {

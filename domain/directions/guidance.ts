@@ -1,6 +1,6 @@
 import { bearingTo, compassPoint, metresBetween } from '@/domain/geo';
 import type { Position } from '@/domain/records/fields';
-import { CLOSE, OFF_ROUTE, secondsLeft, type Course, type Progress } from './course';
+import { CLOSE, OFF_ROAD_PACE, OFF_ROUTE, secondsLeft, type Course, type Progress } from './course';
 import { crowFlight, type Turn } from './route';
 
 /** A turn comes after `metres`. A bearing is held for `metres`. */
@@ -41,8 +41,8 @@ export function guideAlong(course: Course, progress: Progress, here: Position): 
   const { along, index, point } = progress;
   const endsOffRoad = last.metres > CLOSE;
   const direct = metresBetween(here, last.to);
-  if (endsOffRoad && (along > last.start - CLOSE / 2 || direct <= OFF_ROUTE)) {
-    return { ...guideStraight(here, last.to, ', off the road'), seconds: (last.seconds * direct) / last.metres };
+  if (along > last.start - CLOSE / 2 || (endsOffRoad && direct <= OFF_ROUTE)) {
+    return { ...guideStraight(here, last.to, endsOffRoad ? ', off the road' : ''), seconds: direct / OFF_ROAD_PACE };
   }
 
   const metres = last.start + last.metres - along;

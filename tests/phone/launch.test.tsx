@@ -73,6 +73,16 @@ test('a screen that crashes is reported without its data, and leads back to the 
   quiet.mockRestore();
 });
 
+test('a launch that cannot read its storage offers to try again, not an endless splash', async () => {
+  const session = await quietSession();
+  const onCrash = jest.fn();
+  const error = new Error('Keychain locked');
+  session.state.setState({ starting: true });
+  render(<Root session={{ ...session, started: Promise.reject(error) }} onCrash={onCrash} />);
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  expect(onCrash).toHaveBeenCalledWith('promise', error);
+});
+
 test('a fatal error is saved before React Native ends the app', async () => {
   const session = await quietSession();
   const original = ErrorUtils.getGlobalHandler();

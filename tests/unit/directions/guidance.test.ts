@@ -35,6 +35,11 @@ test('a walk that starts off the road leads to the street first', () => {
   ]);
 });
 
+test('someone who has overshot a door on the street is pointed back to it', () => {
+  const { cues } = guide(spot(-320, 290), layCourse(spot(0, 0), ROUTE_TO_GROVE, spot(-320, 250)), 550);
+  expect(cues).toMatchObject([{ instruction: 'Head south', metres: expect.closeTo(40, 0) }]);
+});
+
 test('on a divided road, a fix that drifts to the far side does not skip the U-turn', () => {
   const steps = [
     step('straight', 'Drive east', 60, [0, 0], [600, 0]),
