@@ -37,7 +37,7 @@ function ChangeRow({ item: { id: inventoryId }, tonight, change }: Props & { cha
   });
   return (
     <Row
-      icon={change.delta > 0 ? 'plus' : 'minus'}
+      icon={change.delta > 0 ? 'trending-up' : 'trending-down'}
       tone={tone}
       stripe={tone}
       title={title}

@@ -22,7 +22,7 @@ import { useTask } from '@/hooks/use-task';
 import { performAction } from '@/services/placement/perform';
 import { Pair } from './Pair';
 
-const AMOUNTS = [5, 10, 15, 20];
+const AMOUNTS = [5, 10, 15];
 const NIGHTS_OFFERED = 6;
 const OTHER_DATES = 'other';
 

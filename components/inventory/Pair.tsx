@@ -1,11 +1,13 @@
 import { Children, type ReactNode } from 'react';
 import { Inline, Stack } from '@/components/ui/Layout';
 
-/** Two fields side by side, level at the top whatever is written under them. */
+const NARROWEST = 140;
+
+/** Two fields side by side, or one above the other on a small phone. */
 export const Pair = ({ children }: { children: ReactNode }) => (
-  <Inline style={{ alignItems: 'flex-start' }}>
+  <Inline wrap style={{ alignItems: 'flex-start' }}>
     {Children.map(children, (field) => (
-      <Stack fill>{field}</Stack>
+      <Stack style={{ flexGrow: 1, flexBasis: NARROWEST }}>{field}</Stack>
     ))}
   </Inline>
 );

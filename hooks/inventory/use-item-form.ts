@@ -1,24 +1,29 @@
 import { useState } from 'react';
+import { TIMINGS } from '@/constants/timings';
 import { useWorkspace } from '@/context/session';
 import { useToast } from '@/context/toast';
 import { changedFields, compareEdits, draftOf, itemForm } from '@/domain/inventory/editing';
 import { describeField, type FieldName } from '@/domain/inventory/facts';
 import type { InventoryFields, InventoryItem } from '@/domain/records/shelter';
 import { Refusal } from '@/domain/refusal';
+import { useIsShowing } from '@/hooks/placement/use-is-showing';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useFormat } from '@/hooks/use-format';
 import { useGo } from '@/hooks/use-go';
 import { newId } from '@/services/ids';
+import { newerCopy } from '@/services/inventory/newer-copy';
 import { performAction } from '@/services/placement/perform';
 
 export function useItemForm(item: InventoryItem | undefined) {
   const workspace = useWorkspace();
   const go = useGo();
+  const isShowing = useIsShowing();
   const toast = useToast();
   const { clock } = useFormat();
   const [{ opened, inventoryId }] = useState(() => ({ opened: item, inventoryId: item?.id ?? newId() }));
   // The version that this edit is made against.
   const [base, setBase] = useState(item);
+  const rev = base?.rev ?? null;
   const [stale, setStale] = useState(false);
 
   const draft = useDraftForm({
@@ -36,13 +41,12 @@ export function useItemForm(item: InventoryItem | undefined) {
       draft.form.setError(name, { message: `Someone else set this to: ${describeField(latest, name, clock)}` });
     }
     setBase(latest);
+    setStale(true);
   }
 
-  function point(error: unknown): never {
+  async function point(error: unknown) {
     if (!(error instanceof Refusal)) throw error;
-    const latest = workspace.store.inventory.get(inventoryId);
-    setStale(error.reason === 'stale');
-    if (error.reason === 'stale' && latest) catchUp(latest);
+    if (error.reason === 'stale') catchUp(await newerCopy(workspace, inventoryId, rev, TIMINGS.request));
     if (error.facts.field) draft.form.setError(error.facts.field as FieldName, { message: error.message });
     throw error;
   }
@@ -50,12 +54,13 @@ export function useItemForm(item: InventoryItem | undefined) {
   async function save(values: InventoryFields) {
     setStale(false);
     const fields = base ? changedFields(base, values) : values;
-    if (Object.keys(fields).length > 0) {
-      await performAction(workspace, 'saveInventory', { inventoryId, rev: base?.rev ?? null, fields }).catch(point);
-      toast({ message: item ? 'Changes saved' : 'Added to inventory' });
-    }
-    if (item) go.back();
-    else go.replace('InventoryItem', { id: inventoryId });
+    if (Object.keys(fields).length === 0) return go.back();
+    await performAction(workspace, 'saveInventory', { inventoryId, rev, fields }).catch(point);
+    const saved = await newerCopy(workspace, inventoryId, rev, TIMINGS.slowRequest).catch(() => null);
+    toast({ message: item ? 'Changes saved' : 'Added to inventory' });
+    if (!isShowing()) return;
+    if (saved && !item) go.replace('InventoryItem', { id: inventoryId });
+    else go.back();
   }
 
   function discard() {

@@ -69,6 +69,23 @@ test('hours are set in the phone’s time picker, and nothing else is sent', asy
   expect(fields).toEqual({ hours: daily('18:30', '07:00') });
 });
 
+test('a stale edit waits for the colleague’s version when the refusal outruns it', async () => {
+  const { region, workspace, sync } = await openApp({
+    at: 'inventory-form?id=harbor',
+    login: coordinator,
+    region: county(),
+  });
+  fireEvent.changeText(screen.getByLabelText('Capacity'), '25');
+  region.act(coordinator, new Date(), 'saveInventory', { inventoryId: 'harbor', rev: 0, fields: { capacity: 30 } });
+  await press('Save');
+  await waitFor(() => expect(workspace.server.call.mock.calls.map(([name]) => name)).toContain('saveInventory'));
+  await sync();
+  expect(await screen.findByText('Someone else set this to: 30')).toBeOnTheScreen();
+  await press('Save');
+  await screen.findByText('Changes saved');
+  expect(region.get('inventory', 'harbor').capacity).toBe(25);
+});
+
 test('a capacity change takes its last night from the phone’s date picker, which offers no past night', async () => {
   const { region } = await openApp({ at: 'inventory/harbor', login: coordinator, region: county() });
   const from = bookingNight('11:00', new Date(), RIVER_COUNTY.timezone);

@@ -68,7 +68,7 @@ export const tour: Tour = {
     await see(page, 'capacity');
     await button(page, 'Change capacity').click();
     await page.getByRole('radio', { name: 'Fewer beds' }).click();
-    await button(page, '20').click();
+    await button(page, '15').click();
     await see(page, 'capacity-sheet');
     await button(page, 'Close').click();
 
