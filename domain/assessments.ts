@@ -41,9 +41,13 @@ export const answersIn = (questions: Question[], entered: Answers): Answers =>
   );
 
 export function progressOf(questions: Question[], entered: Answers) {
-  const answered = Object.keys(answersIn(questions, entered)).length;
+  const open = questions.flatMap((question, index) =>
+    readAnswer(question, entryFor(entered, question)).answer === undefined ? index + 1 : [],
+  );
+  const answered = questions.length - open.length;
   return {
-    left: questions.length - answered,
+    /** The numbers of the questions that have no answer yet. */
+    open,
     share: answered / questions.length,
     label: `${answered} of ${questions.length} answered`,
   };

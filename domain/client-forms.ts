@@ -3,9 +3,13 @@ import { creation } from './changes';
 import { LIMITS } from './limits';
 import { placed } from './placed';
 import { channelOf } from './records/chat';
-import type { Sighting } from './records/fields';
+import { instant } from './records/fields';
 import { clientFields, encounterFields, noteFields, serviceFields } from './records/people';
 import { photoChanges, stagedPhotos } from './staged-photos';
+
+/** A pin with the time it was set, so that a draft finished later never says "seen just now" at an old spot. */
+const meeting = placed.in.and(z.object({ at: instant }).nullable()).pipe(placed.out.extend({ at: instant }));
+export type Meeting = z.output<typeof meeting>;
 
 /** The rules that need today's date are the forms' own; the rest come from the records. */
 export const clientForm = (today: string) =>
@@ -19,11 +23,11 @@ export const clientForm = (today: string) =>
 
 export type ClientValues = z.input<ReturnType<typeof clientForm>>;
 
-export const newClientForm = (today: string) => clientForm(today).safeExtend({ place: placed });
+export const newClientForm = (today: string) => clientForm(today).safeExtend({ met: meeting });
 
 export const noteForm = noteFields.pick({ body: true });
 
-export const encounterForm = z.object({ note: encounterFields.shape.note, place: placed });
+export const encounterForm = z.object({ note: encounterFields.shape.note, met: meeting });
 
 export const serviceForm = (today: string) =>
   serviceFields.omit({ clientId: true }).extend({
@@ -34,15 +38,16 @@ export const serviceForm = (today: string) =>
     date: serviceFields.shape.date.refine((date) => date <= today, 'Choose today or an earlier day'),
   });
 
-export const encounterAt = (place: Sighting, id: string, facts: { clientId: string; at: number; note: string }) =>
-  creation('encounters', id, { ...place, ...facts, chatChannel: channelOf('encounters', id) });
+export const encounterAt = (met: Meeting, id: string, clientId: string, note = '') =>
+  creation('encounters', id, { ...met, clientId, note, chatChannel: channelOf('encounters', id) });
 
 /** A new client with their first encounter and portrait, to be saved together. */
 export const firstMeeting = (
-  { place, portrait, ...fields }: z.output<ReturnType<typeof newClientForm>>,
-  { clientId, encounterId, at }: { clientId: string; encounterId: string; at: number },
+  { met, portrait, ...fields }: z.output<ReturnType<typeof newClientForm>>,
+  clientId: string,
+  encounterId: string,
 ) => [
   creation('clients', clientId, fields),
-  encounterAt(place, encounterId, { clientId, at, note: '' }),
+  encounterAt(met, encounterId, clientId),
   ...photoChanges(portrait, 'clients', clientId),
 ];

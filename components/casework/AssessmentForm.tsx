@@ -13,6 +13,11 @@ import { clientName, type Client, type Question } from '@/domain/records/people'
 import { useSitting } from '@/hooks/clients/use-sitting';
 import type { Paper } from '@/services/casework/sitting';
 
+const NAMED = 5;
+
+const stillToAnswer = (open: number[]) =>
+  `${counted(open.length, 'question')} still to answer: no. ${open.slice(0, NAMED).join(', ')}${open.length > NAMED ? '…' : ''}`;
+
 interface QuestionProps {
   question: Question;
   number: number;
@@ -45,22 +50,25 @@ function QuestionCard({ question, number, value, required, onEnter }: QuestionPr
 
 export function AssessmentForm({ client, paper: opened }: { client: Client; paper: Paper }) {
   const { paper, entered, progress, tried, busy, error, enter, saveDraft, complete } = useSitting(opened);
-  const unfinished = tried && progress.left > 0 ? `${counted(progress.left, 'question')} still to answer` : undefined;
+  const problem = error ?? (tried && progress.open.length > 0 && stillToAnswer(progress.open));
   return (
     <Screen
       title={paper.title}
       subtitle={clientName(client)}
       footer={
         <>
-          <Notice title={error ?? unfinished} />
-          <Inline gap="medium">
-            <Stack fill>
-              <Meter share={progress.share} tone={progress.left === 0 ? 'good' : 'primary'} />
-            </Stack>
-            <Text variant="label" colour="muted" aria-live="polite">
-              {progress.label}
-            </Text>
-          </Inline>
+          {problem ? (
+            <Notice title={problem} />
+          ) : (
+            <Inline gap="medium">
+              <Stack fill>
+                <Meter share={progress.share} tone={progress.share === 1 ? 'good' : 'primary'} />
+              </Stack>
+              <Text variant="label" colour="muted" aria-live="polite">
+                {progress.label}
+              </Text>
+            </Inline>
+          )}
           <ButtonRow>
             <Button variant="outlined" label="Finish later" onPress={saveDraft} />
             <Button icon="check" label="Complete" busy={busy} onPress={complete} />

@@ -1,6 +1,5 @@
 import { pick } from 'es-toolkit';
 import { useController } from 'react-hook-form';
-import { PositionPicker } from '@/components/map/PositionPicker';
 import { FormField } from '@/components/ui/FormField';
 import { useWorkspace } from '@/context/session';
 import { edit } from '@/domain/changes';
@@ -12,36 +11,34 @@ import { useGo } from '@/hooks/use-go';
 import { newId } from '@/services/ids';
 import { bound } from './bound';
 import { FormScreen } from './FormScreen';
+import { MeetingNotice, MeetingPicker } from './MeetingPicker';
 import type { EntryFormProps } from './props';
 
 /** Once it is saved, only an encounter's note can change. */
 export function EncounterForm({ client, editing }: EntryFormProps<Encounter>) {
   const go = useGo();
-  const { outbox, clock } = useWorkspace();
+  const { outbox } = useWorkspace();
   const draft = useDraftForm({
     key: `encounter/${client.id}/${editing?.id ?? 'new'}`,
     schema: encounterForm,
-    initial: { note: editing?.note ?? '', place: editing ? pick(editing, ['lat', 'lng', 'accuracy']) : null },
-    async save({ note, place }) {
+    initial: { note: editing?.note ?? '', met: editing ? pick(editing, ['lat', 'lng', 'accuracy', 'at']) : null },
+    async save({ note, met }) {
       const id = newId();
-      await outbox.save(
-        editing
-          ? edit('encounters', editing, { note })
-          : encounterAt(place, id, { clientId: client.id, at: clock.now(), note }),
-      );
+      await outbox.save(editing ? edit('encounters', editing, { note }) : encounterAt(met, id, client.id, note));
       if (editing) go.back();
       else go.replace('Chat', { channel: channelOf('encounters', id) });
     },
   });
-  const place = bound(useController({ control: draft.control, name: 'place' }));
+  const met = bound(useController({ control: draft.control, name: 'met' }));
   return (
     <FormScreen
       title={editing ? 'Edit encounter' : 'New encounter'}
       subtitle={clientName(client)}
       saveLabel="Save encounter"
       draft={draft}
+      problems={editing || draft.error ? undefined : <MeetingNotice {...met} />}
     >
-      {!editing && <PositionPicker label="Where you met" kind="clients" {...place} />}
+      {!editing && <MeetingPicker {...met} />}
       <FormField
         control={draft.control}
         name="note"

@@ -2,8 +2,7 @@ import { pick } from 'es-toolkit';
 import { FormProvider, useController } from 'react-hook-form';
 import { bound } from '@/components/casework/bound';
 import { FormScreen } from '@/components/casework/FormScreen';
-import { PositionPicker } from '@/components/map/PositionPicker';
-import { Notice } from '@/components/ui/Notice';
+import { MeetingNotice, MeetingPicker } from '@/components/casework/MeetingPicker';
 import { useWorkspace } from '@/context/session';
 import { edit } from '@/domain/changes';
 import { clientForm, firstMeeting, newClientForm } from '@/domain/client-forms';
@@ -18,31 +17,30 @@ import { LikelyMatches } from './LikelyMatches';
 
 export function NewClientForm() {
   const go = useGo();
-  const { outbox, clock } = useWorkspace();
+  const { outbox } = useWorkspace();
   const draft = useDraftForm({
     key: 'client/new',
     schema: newClientForm(useFormat().today),
-    initial: { firstName: '', alias: '', birthYear: null, description: '', portrait: [], place: null },
+    initial: { firstName: '', alias: '', birthYear: null, description: '', portrait: [], met: null },
     async save(values) {
       const clientId = newId();
-      await outbox.save(...firstMeeting(values, { clientId, encounterId: newId(), at: clock.now() }));
+      await outbox.save(...firstMeeting(values, clientId, newId()));
       go.replace('Client', { id: clientId });
     },
   });
-  const place = bound(useController({ control: draft.control, name: 'place' }));
+  const met = bound(useController({ control: draft.control, name: 'met' }));
   return (
-    // The map is below the fold, so its error is repeated beside the button.
     <FormScreen
       title="New client"
       subtitle="A first name or an alias is enough"
       saveLabel="Save client"
       draft={draft}
-      problems={<Notice title={draft.error ?? (place.error && 'Mark where you met, at the end of the form')} />}
+      problems={draft.error ? undefined : <MeetingNotice {...met} />}
     >
       <FormProvider {...draft.form}>
         <ClientFields matches={<LikelyMatches />} />
       </FormProvider>
-      <PositionPicker label="Where you met" kind="clients" {...place} />
+      <MeetingPicker {...met} />
     </FormScreen>
   );
 }

@@ -11,13 +11,16 @@ import { useGo } from '@/hooks/use-go';
 import type { Local } from '@/services/sync/table';
 import { ClientAvatar } from './ClientAvatar';
 
+const LONG_NAME = 28;
+
 export function ProfileHeader({ client }: { client: Local<Client> }) {
+  const name = clientName(client);
   return (
     <Inline gap="medium" style={{ alignItems: 'flex-start' }}>
       <ClientAvatar client={client} size={72} />
       <Stack fill gap="hair">
-        <Text role="heading" variant="page" numberOfLines={3}>
-          {clientName(client)}
+        <Text role="heading" variant={name.length > LONG_NAME ? 'section' : 'page'}>
+          {name}
         </Text>
         <Inline wrap>
           <Text variant="secondary">{bornAndSeen(client, useFormat())}</Text>

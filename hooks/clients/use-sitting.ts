@@ -42,8 +42,8 @@ export function useSitting(opened: Paper) {
     tried,
     busy,
     error,
-    enter: (questionId: string, entry: string) => void sitting.enter(questionId, entry).catch(report),
+    enter: sitting.enter,
     saveDraft: () => run('file'),
-    complete: () => (progress.left > 0 ? setTried(true) : run('complete')),
+    complete: () => (progress.open.length > 0 ? setTried(true) : run('complete')),
   };
 }

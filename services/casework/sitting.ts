@@ -1,6 +1,6 @@
-import { pick, pickBy } from 'es-toolkit';
+import { noop, once, pick } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { answersIn, readAnswer, type Answers } from '@/domain/assessments';
+import { answersIn, entryFor, readAnswer, type Answers } from '@/domain/assessments';
 import { creation, edit } from '@/domain/changes';
 import { inOrder } from '@/domain/in-order';
 import type { Assessment } from '@/domain/records/people';
@@ -9,6 +9,7 @@ import type { Workspace } from '@/services/workspace';
 /** An assessment that is being filled in, whether or not it is on record yet. */
 export type Paper = Pick<Assessment, 'id' | 'clientId' | 'templateId' | 'title' | 'questions'>;
 
+const isBlank = (entries: Answers) => Object.keys(entries).length === 0;
 const keyOf = ({ clientId, templateId }: Paper) => `assessment/${clientId}/${templateId}`;
 
 /** What was entered on this phone and is not in the record yet. */
@@ -20,56 +21,53 @@ export const unfiled = ({ drafts }: Workspace, paper: Paper) => drafts.get<Answe
  */
 export function openSitting(workspace: Workspace, paper: Paper) {
   const { drafts, outbox, store, clock } = workspace;
+  const { id, clientId, templateId, title, questions } = paper;
   const entered = createStore(() => unfiled(workspace, paper));
+  entered.subscribe((now) => (isBlank(now) ? drafts.remove(keyOf(paper)) : drafts.set(keyOf(paper), now)));
   const inTurn = inOrder();
-  entered.subscribe((now) =>
-    Object.keys(now).length > 0 ? drafts.set(keyOf(paper), now) : drafts.remove(keyOf(paper)),
-  );
 
-  const hasProblem = (entry: Answers[string], id: string) =>
-    paper.questions.some((question) => question.id === id && readAnswer(question, entry).problem);
-
-  const write = (outcome: Pick<Assessment, 'state' | 'completedAt'>) =>
+  const write = (entries: Answers, completedAt: number | null) =>
     inTurn(async () => {
-      const record = store.assessments.get(paper.id);
-      const filing = entered.getState();
-      const nothingNew = outcome.state === 'draft' && Object.keys(filing).length === 0;
-      if (nothingNew || record?.state === 'completed' || !store.clients.get(paper.clientId)) return;
-      const fields = { ...outcome, answers: answersIn(paper.questions, { ...record?.answers, ...filing }) };
+      const record = store.assessments.get(id);
+      if (record?.state === 'completed' || !store.clients.get(clientId)) return;
+      const answers = answersIn(questions, { ...record?.answers, ...entries });
+      const fields = { answers, completedAt, state: completedAt === null ? 'draft' : 'completed' } as const;
       await outbox.save(
         record
           ? edit('assessments', record, fields)
-          : creation('assessments', paper.id, {
-              ...pick(paper, ['clientId', 'templateId', 'title', 'questions']),
-              ...fields,
-            }),
+          : creation('assessments', id, { clientId, templateId, title, questions, ...fields }),
       );
-      return filing;
     });
 
-  async function finish(outcome: Parameters<typeof write>[0]) {
-    const filed = await write(outcome);
-    // What could not be read as an answer stays in the draft, to be put right.
-    if (filed)
-      entered.setState(
-        pickBy(entered.getState(), (entry, id) => entry !== filed[id] || hasProblem(entry, id)) as Answers,
-        true,
-      );
-  }
+  const start = once(() => write(entered.getState(), null));
 
-  const AS_DRAFT = { state: 'draft', completedAt: null } as const;
-  let starting = false;
+  async function finish(completedAt: number | null) {
+    const filing = entered.getState();
+    if (completedAt === null && isBlank(filing)) return;
+    await write(filing, completedAt);
+    // What could not be read as an answer stays in the draft, to be put right.
+    const now = entered.getState();
+    const kept = questions.filter(
+      (question) => now[question.id] !== filing[question.id] || readAnswer(question, entryFor(now, question)).problem,
+    );
+    entered.setState(
+      pick(
+        now,
+        kept.map((question) => question.id),
+      ),
+      true,
+    );
+  }
 
   return {
     entered,
     /** The first answer also puts the assessment on record, which fixes its questions. */
-    async enter(questionId: string, entry: string) {
+    enter(questionId: string, entry: string) {
       entered.setState({ [questionId]: entry });
-      if (starting || store.assessments.get(paper.id)) return;
-      starting = true;
-      await write(AS_DRAFT);
+      // If this fails, filing tries again, and is what tells the user.
+      if (!store.assessments.get(id)) start().catch(noop);
     },
-    file: () => finish(AS_DRAFT),
-    complete: () => finish({ state: 'completed', completedAt: clock.now() }),
+    file: () => finish(null),
+    complete: () => finish(clock.now()),
   };
 }

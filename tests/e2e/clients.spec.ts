@@ -64,7 +64,7 @@ test('check 7: a completed assessment is counted in the list and ticked on its t
   await choose(page, 'numb', 'No');
   await page.getByLabel('if it freezes').pressSequentially('The bus station');
   await button(page, 'Complete').click();
-  await expect(shown(page, '1 question still to answer')).toBeVisible();
+  await expect(shown(page, '1 question still to answer: no. 3')).toBeVisible();
 
   await replicaSaved(page);
   await page.reload();

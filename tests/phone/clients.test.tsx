@@ -5,7 +5,7 @@ import { LOGINS } from '@/dev/logins';
 import { RIVER_COUNTY } from '@/dev/sample/environments';
 import { bareRegion } from '@/dev/sample/river-county';
 import { TEMPLATES } from '@/dev/sample/templates';
-import { localTime } from '@/domain/local-time';
+import { HOUR, localTime } from '@/domain/local-time';
 import { PAGE_SIZE } from '@/domain/queries';
 import { chartedMonths } from '@/domain/service-use';
 import { memoryDevice } from '@/tests/support/memory-device';
@@ -181,4 +181,23 @@ test("a new encounter moves the client's pin and opens its chat", async () => {
   expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
   const [{ lat, lng, at }] = workspace.store.encounters.all();
   expect(workspace.store.clients.get('rosa').lastSeen).toEqual({ lat, lng, at });
+});
+
+test('a draft finished hours later keeps its own time and place, and offers here and now', async () => {
+  const { workspace } = await openApp({ at: 'client/rosa?tab=encounters', region: withRosa() });
+  const met = { lat: 44, lng: -123, accuracy: 9, at: Date.now() - 3 * HOUR };
+  const lastSeen = () => workspace.store.clients.get('rosa').lastSeen;
+  async function finishDraft(...taps) {
+    workspace.drafts.set('encounter/rosa/new', { note: 'Asleep', met });
+    for (const name of ['New encounter', ...taps]) await press(name);
+    await sees(/^Within /);
+    await press('Save encounter');
+    await press('Back');
+  }
+
+  await finishDraft();
+  expect(met).toMatchObject(lastSeen());
+  await finishDraft(/here and now/);
+  expect(lastSeen().lat).not.toBe(met.lat);
+  expect(lastSeen().at).toBeGreaterThan(met.at + HOUR);
 });

@@ -11,7 +11,7 @@ const problems = (schema, values) =>
   (schema.safeParse(values).error?.issues ?? []).map(({ path, message }) => `${path}: ${message}`);
 
 describe('forms', () => {
-  const rosa = { ...clientNamed('Rosa'), portrait: [], place: HERE };
+  const rosa = { ...clientNamed('Rosa'), portrait: [], met: { ...HERE, at: 5 } };
 
   test.each([
     [{ firstName: '', alias: 'Sparrow', birthYear: 2026 }, []],
@@ -21,13 +21,13 @@ describe('forms', () => {
     [{ birthYear: 2027 }, ['birthYear: That year is in the future']],
     [{ birthYear: 80 }, ['birthYear: Enter a year such as 1980']],
     [{ birthYear: '198o' }, ['birthYear: Enter a year such as 1980']],
-    [{ place: null }, ['place: Place the pin on the map']],
+    [{ firstName: '', met: null }, ['met: Place the pin on the map', 'firstName: Enter a first name or an alias']],
   ])('a new client with %j', (fields, expected) => {
     expect(problems(newClientForm(TODAY), { ...rosa, ...fields })).toEqual(expected);
   });
 
   test('a new client comes with their first encounter, which has a chat', () => {
-    expect(firstMeeting(rosa, { clientId: 'rosa', encounterId: 'met', at: 5 })).toMatchObject([
+    expect(firstMeeting(rosa, 'rosa', 'met')).toMatchObject([
       { kind: 'clients', recordId: 'rosa', fields: clientNamed('Rosa') },
       { kind: 'encounters', fields: { ...HERE, clientId: 'rosa', at: 5, chatChannel: 'encounters_met' } },
     ]);
@@ -76,11 +76,11 @@ describe('assessments', () => {
   test('0 is an answer; spaces, an unlisted choice and an unknown question are not', () => {
     const entered = { meals: '0', plan: '  ', dry: 'Perhaps', gone: 'Yes' };
     expect(answersIn(questions, entered)).toEqual({ meals: 0 });
-    expect(progressOf(questions, entered)).toEqual({ left: 3, share: 0.25, label: '1 of 4 answered' });
+    expect(progressOf(questions, entered)).toEqual({ open: [1, 2, 4], share: 0.25, label: '1 of 4 answered' });
   });
 
   test('a question named like a built-in starts unanswered', () => {
-    expect(progressOf([{ id: 'constructor', text: 'Who?', kind: 'text' }], {}).left).toBe(1);
+    expect(progressOf([{ id: 'constructor', text: 'Who?', kind: 'text' }], {}).open).toEqual([1]);
   });
 
   test('each template shows its latest completion, and nothing else drops out of sight', () => {
