@@ -15,7 +15,7 @@ export const STATE_LOOKS: Record<ReservationState, Look> = {
   expired: { label: 'Expired', icon: 'history', tone: 'muted' },
 };
 
-export const STALE_LOOK: Look = { label: 'Stale', icon: 'clock-alert-outline', tone: 'bad' };
+export const STALE_LOOK: Look = { label: 'Stale', icon: 'clock-alert-outline', tone: 'waiting' };
 
 export const ARRIVAL_LOOKS: Record<ArrivalState, Look> = {
   'on-the-way': { label: 'On the way', icon: 'walk', tone: 'waiting' },
@@ -53,6 +53,9 @@ export const freeTone = ({ free }: Pick<Availability, 'free'>): Tone =>
 
 /** How long after its tap an action may still take effect. Later, the worker and the client may have parted. */
 export const ACTION_LIFETIME = 5 * MINUTE;
+
+/** News takes no taps for this long, so that one meant for what was there before cannot dismiss it unread. */
+export const NEWS_SETTLING = 700;
 
 /** A longer list of shelters gets a search box. */
 export const SHORT_LIST = 8;

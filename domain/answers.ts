@@ -18,11 +18,11 @@ export interface Told {
 /** The same for every reservation that was made together. */
 export const partyKey = ({ id, partyIds }: Reservation) => partyIds[0] ?? id;
 
-/** Colleagues' answers to this user's requests that they have not yet seen: one per party, oldest first. */
+/** Colleagues' answers to this user's requests, and moves of their stays: one per party, oldest first. */
 export function unseenAnswers(reservations: readonly Reservation[], userId: string, { since, seen }: Told, now: Date) {
   function isNews(answer: Reservation) {
-    const { id, wasRequested, requestedBy, decidedBy, decidedAt, state, arrivedAt } = answer;
-    if (!wasRequested || requestedBy !== userId || !decidedAt || decidedBy === userId) return false;
+    const { id, wasRequested, movedFromId, requestedBy, decidedBy, decidedAt, state, arrivedAt } = answer;
+    if (!(wasRequested || movedFromId) || requestedBy !== userId || !decidedAt || decidedBy === userId) return false;
     if (id !== partyKey(answer) || id in seen || +now - decidedAt > ANSWER_LIFETIME) return false;
     // A new phone cannot know what an old one showed, so it repeats only what may still need acting on.
     const pressing = +now - decidedAt < DAY && (state === 'declined' || (state === 'confirmed' && !arrivedAt));
@@ -33,16 +33,16 @@ export function unseenAnswers(reservations: readonly Reservation[], userId: stri
 
 /** An approval is told as it stands now, so nobody walks to a bed that has since gone. */
 export function describeAnswer(answer: Reservation, name: string, item: InventoryItem, reading: Reading) {
-  const { partyIds, declineReason, releaseReason, askedInventoryId } = answer;
+  const { partyIds, declineReason, releaseReason, askedInventoryId, movedFromId } = answer;
   const who = partyIds.length > 1 ? `${name} and ${counted(partyIds.length - 1, 'other')}` : name;
   const state = stateNow(answer, item.checkOut, reading.now, reading.timezone);
   if (state === 'declined') {
     return { state, title: `Declined for ${who}`, detail: [item.name, declineReason].filter(Boolean).join(': ') };
   }
-  const title = `${askedInventoryId ? 'Approved elsewhere' : 'Approved'} for ${who}`;
+  const title = movedFromId ? `${who} was moved` : `${askedInventoryId ? 'Approved elsewhere' : 'Approved'} for ${who}`;
   if (state === 'confirmed') {
     return { state, title, detail: `${item.name}, ${untilWords(answer.endDate, item, reading.format)}` };
   }
   const since = state === 'expired' ? 'ended' : releaseReason === 'moved' ? 'been moved' : 'been released';
-  return { state, title: `${title}, but changed`, detail: `The stay at ${item.name} has since ${since}.` };
+  return { state, title: `Update on ${who}`, detail: `The stay at ${item.name} has since ${since}.` };
 }

@@ -29,8 +29,8 @@ interface Situation {
 
 /** Lower is better, and each counts only where all before it tie. */
 const PRIORITIES: ((offer: Offer) => number | boolean)[] = [
-  ({ mismatches }) => mismatches,
   ({ item }) => item.kind !== 'shelter_bed',
+  ({ mismatches }) => mismatches,
   ({ hasRoom }) => !hasRoom,
   ({ intake }) => intake !== 'possible',
   ({ doubts }) => doubts,

@@ -28,9 +28,9 @@ export function Companions({ client, companions, onChange }: Props) {
   }
 
   return (
-    <Stack gap="hair">
-      <Inline wrap style={{ justifyContent: 'space-between', rowGap: 0 }}>
-        <Stack style={{ maxWidth: '100%' }}>
+    <Stack gap="small">
+      <Inline wrap style={{ rowGap: 0 }}>
+        <Stack fill style={{ minWidth: 190 }}>
           <ClientNeeds client={client} />
         </Stack>
         {onChange && ids.length + 1 < LIMITS.partySize && (

@@ -1,10 +1,11 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { IconSquare } from '@/components/ui/IconSquare';
 import { Inline, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { Look } from '@/constants/icons';
+import { NEWS_SETTLING } from '@/constants/placement';
 import { SIZE, SPACE } from '@/constants/theme';
 import { useBottomEdge } from '@/hooks/use-bottom-clearance';
 import { usePalette } from '@/hooks/use-palette';
@@ -26,6 +27,11 @@ export function NewsDock({ icon, tone, title, detail, more, onOpen, onSeen }: Pr
   const spoken = `${title}. ${detail}`;
   useEffect(() => void AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
   useEffect(() => (tone === 'good' ? successHaptic() : lightHaptic()), [tone]);
+  const [settling, setSettling] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettling(false), NEWS_SETTLING);
+    return () => clearTimeout(timer);
+  }, []);
 
   function open() {
     onSeen();
@@ -46,8 +52,8 @@ export function NewsDock({ icon, tone, title, detail, more, onOpen, onSeen }: Pr
         </Stack>
       </Inline>
       <ButtonRow>
-        {onOpen && <Button label="View" variant="outlined" onPress={open} />}
-        <Button label={more > 0 ? `Next (${more} more)` : 'Got it'} onPress={onSeen} />
+        {onOpen && <Button label="View" variant="outlined" disabled={settling} onPress={open} />}
+        <Button label={more > 0 ? `Next (${more} more)` : 'Got it'} disabled={settling} onPress={onSeen} />
       </ButtonRow>
     </Stack>
   );

@@ -3,17 +3,17 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Inline, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { describeToday } from '@/domain/hours';
 import type { Offer } from '@/domain/offers';
 import { useReading } from '@/hooks/placement/use-reading';
 import { useGo } from '@/hooks/use-go';
 import { CallButton } from './CallButton';
+import { CardHead } from './CardHead';
 import { FreeCount } from './FreeCount';
 import { ReasonBadges } from './ReasonBadges';
 import { ShelterDirections } from './ShelterDirections';
 
-const SHUT = { ended: 'Past last intake', closed: 'Closed for the night' };
+const SHUT = { ended: 'Past last intake', closed: 'Closed tonight' };
 
 interface Props {
   offer: Offer;
@@ -30,25 +30,23 @@ export function OfferCard({ offer, waiting, label, busy, onChoose }: Props) {
   const approach = [
     item.lastIntake && `Intake by ${format.clock(item.lastIntake)}`,
     metres !== null && `${format.distance(metres)} away`,
+    waiting > 0 && `${waiting}\u00A0waiting`,
   ].filter(Boolean);
   return (
     <Card role="group" aria-label={item.name} style={{ gap: 10, paddingTop: 10 }}>
-      <Touchable onPress={() => go.toRecord('inventory', item.id)}>
-        <Inline gap="medium" style={{ alignItems: 'flex-start' }}>
-          <Stack fill gap="none" style={{ paddingTop: 4 }}>
-            <Text variant="section">{item.name}</Text>
-            <Text variant="secondary">{describeToday(item.hours, now, timezone, format.clock)}</Text>
-            {approach.length > 0 && <Text variant="secondary">{approach.join(' · ')}</Text>}
-          </Stack>
-          {!item.confidential && <FreeCount free={free} />}
-        </Inline>
-      </Touchable>
-      {(reasons.length > 0 || waiting > 0 || intake !== 'possible' || item.confidential) && (
+      <CardHead onPress={() => go.toRecord('inventory', item.id)} style={{ alignItems: 'flex-start' }}>
+        <Stack fill gap="none" style={{ paddingTop: 4 }}>
+          <Text variant="section">{item.name}</Text>
+          <Text variant="secondary">{describeToday(item.hours, now, timezone, format.clock)}</Text>
+          {approach.length > 0 && <Text variant="secondary">{approach.join(' · ')}</Text>}
+        </Stack>
+        {!item.confidential && <FreeCount free={free} />}
+      </CardHead>
+      {(reasons.length > 0 || intake !== 'possible' || item.confidential) && (
         <Inline wrap style={{ gap: 6 }}>
           {item.confidential && <Badge icon="shield-lock-outline" label="Phone referral only" />}
           <ReasonBadges reasons={reasons} />
           {intake !== 'possible' && <Badge tone="waiting" icon="door-closed" label={SHUT[intake]} />}
-          {waiting > 0 && <Badge tone="waiting" icon="clock-outline" label={`${waiting} waiting`} />}
         </Inline>
       )}
       {item.confidential ? (

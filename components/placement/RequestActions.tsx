@@ -45,17 +45,22 @@ export function RequestActions({ reservation, item, onLeave }: ActionsProps) {
       {!declining && notices}
       {user.canAssign && (
         <>
-          <Button
-            label="Approve"
-            icon="check"
-            variant={hasRoom ? 'filled' : 'outlined'}
-            busy={busy === 'approveReservation'}
-            onPress={approve}
-          />
           <ButtonRow>
-            <Button label="Place elsewhere" variant={hasRoom ? 'outlined' : 'filled'} onPress={placeElsewhere} />
+            <Button
+              label="Approve"
+              icon="check"
+              variant={hasRoom ? 'filled' : 'outlined'}
+              busy={busy === 'approveReservation'}
+              onPress={approve}
+            />
             <Button label="Decline" variant="outlined" onPress={() => setDeclining(true)} />
           </ButtonRow>
+          <Button
+            label="Place elsewhere"
+            icon="swap-horizontal"
+            variant={hasRoom ? 'plain' : 'filled'}
+            onPress={placeElsewhere}
+          />
         </>
       )}
       {isMine && (

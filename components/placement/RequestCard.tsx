@@ -18,6 +18,7 @@ import { useReading } from '@/hooks/placement/use-reading';
 import { useGo } from '@/hooks/use-go';
 import { usePalette } from '@/hooks/use-palette';
 import { useRecord, useStaffName } from '@/hooks/use-records';
+import { CardHead } from './CardHead';
 import { FreeCount } from './FreeCount';
 import { NeedBadges } from './NeedBadges';
 import { ReasonBadges } from './ReasonBadges';
@@ -41,16 +42,14 @@ export function RequestCard({ request }: { request: Reservation }) {
   const warnings = reasons.filter(({ verdict }) => verdict !== 'yes');
   return (
     <Card role="group" aria-label={name} style={{ gap: 10 }}>
-      <Touchable onPress={() => go.to('Client', { id: request.clientId, tab: 'placements' })}>
-        <Inline gap="medium">
-          {client && <ClientAvatar client={client} />}
-          <Stack fill gap="none">
-            <Text variant="section">{name}</Text>
-            <Text variant="secondary">{`${describeReservation(request, item, reading)} · ${requester}`}</Text>
-          </Stack>
-          {isStale(request, now) && <Badge {...STALE_LOOK} />}
-        </Inline>
-      </Touchable>
+      <CardHead onPress={() => go.to('Client', { id: request.clientId, tab: 'placements' })}>
+        {client && <ClientAvatar client={client} />}
+        <Stack fill gap="none">
+          <Text variant="section">{name}</Text>
+          <Text variant="secondary">{`${describeReservation(request, item, reading)} · ${requester}`}</Text>
+        </Stack>
+        {isStale(request, now) && <Badge {...STALE_LOOK} />}
+      </CardHead>
       {needs.length > 0 && (
         <Inline wrap style={{ gap: 6 }}>
           <NeedBadges needs={needs} />

@@ -4,13 +4,12 @@ import { IconSquare } from '@/components/ui/IconSquare';
 import { Inline, Stack } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { ITEM_LOOKS, STALE_LOOK, STATE_LOOKS } from '@/constants/placement';
-import { RADIUS } from '@/constants/theme';
 import { describeReservation } from '@/domain/stay-words';
 import { isOpenState, isStale, stateNow } from '@/domain/stays';
 import { useReading } from '@/hooks/placement/use-reading';
 import { useGo } from '@/hooks/use-go';
+import { CardHead } from './CardHead';
 import { RequestActions, type ActionsProps } from './RequestActions';
 import { ReservationOrigin } from './ReservationOrigin';
 import { StayActions } from './StayActions';
@@ -30,21 +29,19 @@ export function ReservationCard(props: ActionsProps) {
 
   return (
     <Card>
-      <Touchable onPress={openShelter} style={{ borderRadius: RADIUS.control }}>
-        <Inline gap="medium">
-          <IconSquare icon={ITEM_LOOKS[item.kind].icon} />
-          <Stack fill style={{ gap: 2 }}>
-            <Inline wrap style={{ justifyContent: 'space-between', rowGap: 2 }}>
-              <Text variant="section">{item.name}</Text>
-              <Badge {...STATE_LOOKS[state]} />
-            </Inline>
-            <Text variant="secondary">{describeReservation(reservation, item, reading)}</Text>
-          </Stack>
-        </Inline>
-      </Touchable>
+      <CardHead onPress={openShelter}>
+        <IconSquare icon={ITEM_LOOKS[item.kind].icon} />
+        <Stack fill style={{ gap: 2 }}>
+          <Inline wrap style={{ justifyContent: 'space-between', rowGap: 2 }}>
+            <Text variant="section">{item.name}</Text>
+            <Badge {...STATE_LOOKS[state]} />
+          </Inline>
+          <Text variant="secondary">{describeReservation(reservation, item, reading)}</Text>
+        </Stack>
+      </CardHead>
       {isOpenState(state) && <Timeline reservation={reservation} item={item} />}
       {isStale(reservation, reading.now) && (
-        <Notice tone="waiting" icon={STALE_LOOK.icon} title="Stale" detail="Over a day old. Is it still needed?" />
+        <Notice {...STALE_LOOK} title={STALE_LOOK.label} detail="Over a day old. Is it still needed?" />
       )}
       {state === 'requested' && (
         <Text variant="secondary" centred>

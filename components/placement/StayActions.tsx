@@ -41,10 +41,10 @@ export function StayActions({ reservation: stay, item, onLeave }: ActionsProps) 
 
   return (
     <Stack gap="small">
-      {!asking && notices}
       {live && !stay.arrivedAt && (
         <Button label="Mark arrived" icon="door-open" busy={busy === 'markArrival'} onPress={acts.markArrived} />
       )}
+      {!asking && notices}
       <ButtonRow>
         <Button
           label="Extend"
@@ -62,7 +62,7 @@ export function StayActions({ reservation: stay, item, onLeave }: ActionsProps) 
       </Text>
       {(user.canAssign || (live && stay.arrivedAt !== null)) && (
         <ButtonRow>
-          {user.canAssign && live && <Button label="Move" icon="swap-horizontal" variant="plain" onPress={move} />}
+          {user.canAssign && live && <Button label="Move" variant="plain" onPress={move} />}
           {user.canAssign && <Button label="Set last night" variant="plain" onPress={() => setAsking('last-night')} />}
           {live && stay.arrivedAt !== null && (
             <Button label="Undo arrival" variant="plain" busy={busy === 'markArrival'} onPress={acts.undoArrival} />

@@ -132,6 +132,8 @@ test('night shift: five people are placed, beds change hands, and the counts sta
     await button(coordinator, 'Move').click();
     await button(card(coordinator, CANAL), 'Move here').click();
     await dismiss(coordinator, `Otis: ${CANAL}`);
+    await expect(news(worker)).toContainText('Otis was moved');
+    await button(worker, 'Got it').click();
     await expectFree('0 of 2', '1 of 3', '1 of 2');
   });
 

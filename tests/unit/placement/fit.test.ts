@@ -59,7 +59,7 @@ describe('the order of shelters', () => {
   const at = { now: new Date('2030-01-07T22:00Z'), timezone: 'UTC', from: spot(0, 0) };
   const good = { pets: true, hours: daily('17:00', '07:00'), position: spot(0, 100) };
 
-  test('is fit, then a free unit, then intake, then certainty, then distance', () => {
+  test('is beds first, then fit, then a free unit, then intake, then certainty, then distance', () => {
     const best = {
       near: good,
       far: { ...good, position: spot(0, 900) },
@@ -67,8 +67,8 @@ describe('the order of shelters', () => {
       unsure: { ...good, pets: null },
       late: { ...good, lastIntake: '21:00' },
       full: { ...good, endsOn: { '2030-01-07': 5 } },
-      locker: { ...good, kind: 'other' },
       mismatch: { ...good, pets: false },
+      locker: { ...good, kind: 'other' },
     };
     const items = Object.entries({ ...best, retired: { reservable: false } }).map(([id, facts]) => shelter(facts, id));
     const offers = rankOffers(items.reverse(), { ...at, party: [person(['pet'])] });
