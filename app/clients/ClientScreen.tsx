@@ -1,5 +1,5 @@
 import { upperFirst } from 'es-toolkit';
-import type { ComponentType } from 'react';
+import { useState, type ComponentType } from 'react';
 import { AssessmentsTab } from '@/components/casework/AssessmentsTab';
 import { EncountersTab } from '@/components/casework/EncountersTab';
 import { NotesTab } from '@/components/casework/NotesTab';
@@ -13,6 +13,8 @@ import { MissingRecord } from '@/components/ui/MissingRecord';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import type { ClientTab, ScreenProps } from '@/constants/routes';
+import { ListScrollContext } from '@/context/list-scroll';
+import { shortName } from '@/domain/records/people';
 import { usePlacements } from '@/hooks/placement/use-placements';
 import { useGo } from '@/hooks/use-go';
 import { useRecord } from '@/hooks/use-records';
@@ -25,16 +27,22 @@ const TABS: Record<ClientTab, ComponentType<TabProps>> = {
   placements: PlacementsTab,
 };
 const OPTIONS = (Object.keys(TABS) as ClientTab[]).map((value) => ({ value, label: upperFirst(value) }));
+/** Scrolled this far, the header's name is out of sight, and the top bar says whose record this is. */
+const PAST_NAME = 32;
 
 export function ClientScreen({ route: { params }, navigation }: ScreenProps<'Client'>) {
   const go = useGo();
   const client = useRecord('clients', params.id);
   const placed = usePlacements(params.id).open;
-  if (!client) return <MissingRecord kind="clients" />;
   const open = OPTIONS.find(({ value }) => value === params.tab)?.value ?? 'placements';
+  const [scrolledTab, setScrolledTab] = useState<ClientTab | null>(null);
+  // Each tab opens at its top.
+  if (scrolledTab && scrolledTab !== open) setScrolledTab(null);
+  if (!client) return <MissingRecord kind="clients" />;
   const Tab = TABS[open];
   return (
     <Screen
+      title={scrolledTab ? shortName(client) : undefined}
       scrolls={false}
       actions={<ProfileActions client={client} />}
       footer={
@@ -43,16 +51,20 @@ export function ClientScreen({ route: { params }, navigation }: ScreenProps<'Cli
         )
       }
     >
-      <Tab
-        client={client}
-        header={
-          <>
-            <ProfileHeader client={client} />
-            <LinkedIncidents clientId={client.id} />
-            <Segments options={OPTIONS} value={open} onChange={(tab) => navigation.setParams({ tab })} />
-          </>
-        }
-      />
+      <ListScrollContext
+        value={({ nativeEvent }) => setScrolledTab(nativeEvent.contentOffset.y > PAST_NAME ? open : null)}
+      >
+        <Tab
+          client={client}
+          header={
+            <>
+              <ProfileHeader client={client} />
+              <LinkedIncidents clientId={client.id} />
+              <Segments options={OPTIONS} value={open} onChange={(tab) => navigation.setParams({ tab })} />
+            </>
+          }
+        />
+      </ListScrollContext>
     </Screen>
   );
 }

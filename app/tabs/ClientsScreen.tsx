@@ -9,11 +9,12 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { SPACE } from '@/constants/theme';
 import { counted } from '@/domain/format';
-import type { Client } from '@/domain/records/people';
 import { useClientSearch } from '@/hooks/clients/use-client-search';
 import { useGo } from '@/hooks/use-go';
 import { useMirror } from '@/hooks/use-mirror';
 import { useRecords } from '@/hooks/use-records';
+
+const ROWS_AT_FIRST = 20;
 
 const NOBODY_YET = {
   icon: 'account-plus-outline',
@@ -24,10 +25,12 @@ const NOBODY_YET = {
 
 export function ClientsScreen() {
   const go = useGo();
-  const { typed, type, searching, clients, source, loadMore } = useClientSearch();
+  const { typed, type, searching, clients, source, loadMore } = useClientSearch(ROWS_AT_FIRST);
   const { length } = useRecords('clients');
   const soFar = useMirror('clients').status === 'loading' ? ' so far' : '';
-  const list = useRef<FlashListRef<Client>>(null);
+  // Keyed by place, rows are filled again at each keystroke rather than built again.
+  const slots = clients.map((client, place) => ({ id: String(place), client }));
+  const list = useRef<FlashListRef<(typeof slots)[number]>>(null);
   function search(text: string) {
     type(text);
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -45,11 +48,11 @@ export function ClientsScreen() {
       </Stack>
       <List
         ref={list}
-        items={clients}
+        items={slots}
         source={source}
         empty={searching ? NO_MATCH : NOBODY_YET}
         onEndReached={loadMore}
-        renderItem={(client) => <ClientRow client={client} onPress={() => go.to('Client', { id: client.id })} />}
+        renderItem={({ client }) => <ClientRow client={client} onPress={() => go.to('Client', { id: client.id })} />}
       />
     </Screen>
   );

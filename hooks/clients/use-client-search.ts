@@ -1,14 +1,13 @@
 import { useDeferredValue, useState } from 'react';
 import { useStore } from 'zustand';
 import { useWorkspace } from '@/context/session';
-import { PAGE_SIZE } from '@/domain/queries';
 import { useMirror, type Source } from '@/hooks/use-mirror';
 import { clientSearchOf } from '@/services/search/client-search';
 
 export const useClientAnswers = () => useStore(clientSearchOf(useWorkspace()));
 
 /** The clients that match what is typed, a page at a time. With nothing typed, everyone, by last seen. */
-export function useClientSearch(pageSize = PAGE_SIZE, excludeIds?: readonly string[]) {
+export function useClientSearch(pageSize: number, excludeIds?: readonly string[]) {
   const mirror = useMirror('clients');
   const [asked, ask] = useState({ typed: '', size: pageSize });
   // The letter shows before the rows are drawn again.
