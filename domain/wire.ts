@@ -26,7 +26,7 @@ export function toWire(data: object): Fields {
 /** A whole record from its id and whichever fields are stored. */
 export function toRecord<K extends Kind>(kind: K, id: string, fields: object): Records[K] {
   // Spreading would give each record a shape of its own, which slows every pass over a table.
-  const record: Fields = Object.assign({}, (DEFAULTS as Partial<Record<Kind, object>>)[kind], fields, { id });
+  const record = Object.assign({}, (DEFAULTS as Partial<Record<Kind, object>>)[kind], fields, { id }) as Fields;
   if (kind === 'inventory') record.checkOut ??= DEFAULT_CHECK_OUT[record.kind === 'other' ? 'other' : 'shelter_bed'];
   return record as unknown as Records[K];
 }

@@ -1,7 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '@/constants/theme';
+import { ListScrollContext } from '@/context/list-scroll';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import { Stack } from './Layout';
 import { ListState, type ListStateProps } from './ListState';
@@ -61,6 +62,7 @@ export function List<T extends { id: string }>({
   return (
     <Recycler
       ref={ref}
+      onScroll={useContext(ListScrollContext)}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={renderPlaced}
