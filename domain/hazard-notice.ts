@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { coordinates } from './format';
@@ -20,7 +22,7 @@ export function noticeOf({ type, description, lat, lng, accuracy, createdAt }: S
   const facts = [
     `Hazard: ${hazard}`,
     `Position: ${coordinates({ lat, lng })} (${precision})`,
-    `Reported: ${date} ${toClockTime(minutes)} (${timezone})`,
+    `Reported: ${format(parseISO(date), 'd MMM y')}, ${toClockTime(minutes)} local time`,
   ];
   const paragraphs = [facts.join('\n'), description.trim(), `From the ${name} outreach team: ${supportContact}`];
   return {
@@ -64,6 +66,10 @@ export function deliveryTo({ deliveries }: HazardReport, providerId: string, now
     ? { ...delivery, state: 'failed', reason: 'Sending was cut short, so it may not have arrived.' }
     : delivery;
 }
+
+/** "1 of 2 reached". */
+export const reachOf = ({ providerIds, deliveries }: HazardReport) =>
+  `${Object.values(deliveries).filter(({ state }) => state === 'sent').length} of ${providerIds.length} reached`;
 
 /** Null while any provider is still to be tried. */
 export function statusOf(report: HazardReport, now: number): HazardReport['status'] {

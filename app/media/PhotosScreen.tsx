@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
+import { Portal } from 'react-native-paper';
 import { Lightbox } from '@/components/media/Lightbox';
 import { PhotoFacts } from '@/components/media/PhotoFacts';
 import { ListState } from '@/components/ui/ListState';
@@ -16,25 +17,27 @@ export function PhotosScreen({ route: { params } }: ScreenProps<'Photos'>) {
   const photo = album.photos[album.index];
   const action = { label: 'Go back', variant: 'outlined', onPress: useGo().back } as const;
   return (
-    // Photos are judged best on a dark ground, whatever the phone's theme.
+    // Photos are judged best on a dark ground, whatever the phone's theme. Sheets and dialogs follow their host.
     <SchemeContext value="dark">
       {useIsFocused() && <StatusBar style="light" />}
-      <Screen
-        title={photo ? `Photo ${album.index + 1} of ${album.photos.length}` : 'Photos'}
-        scrolls={false}
-        footer={photo && <PhotoFacts key={photo.id} photo={photo} />}
-      >
-        {photo ? (
-          <Lightbox album={album} />
-        ) : (
-          <View style={{ paddingHorizontal: SPACE.gutter }}>
-            <ListState
-              source={album.source}
-              empty={{ icon: 'image-outline', tone: 'muted', title: 'No photos', action }}
-            />
-          </View>
-        )}
-      </Screen>
+      <Portal.Host>
+        <Screen
+          title={photo ? `Photo ${album.index + 1} of ${album.photos.length}` : 'Photos'}
+          scrolls={false}
+          footer={photo && <PhotoFacts key={photo.id} photo={photo} />}
+        >
+          {photo ? (
+            <Lightbox album={album} />
+          ) : (
+            <View style={{ paddingHorizontal: SPACE.gutter }}>
+              <ListState
+                source={album.source}
+                empty={{ icon: 'image-outline', tone: 'muted', title: 'No photos', action }}
+              />
+            </View>
+          )}
+        </Screen>
+      </Portal.Host>
     </SchemeContext>
   );
 }

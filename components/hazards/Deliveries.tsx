@@ -6,7 +6,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useWorkspace } from '@/context/session';
 import { counted } from '@/domain/format';
-import { deliveryTo, mayResend } from '@/domain/hazard-notice';
+import { deliveryTo, mayResend, reachOf } from '@/domain/hazard-notice';
 import type { HazardReport } from '@/domain/records/places';
 import { useAccount } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
@@ -25,11 +25,11 @@ export function Deliveries({ report }: { report: Local<HazardReport> }) {
   const { user } = useAccount();
   const { run, busy, error } = useTask(() => retryDeliveries(workspace, report.id), { inline: true });
   const rows = report.providerIds.map((id) => ({ id, delivery: deliveryTo(report, id, +now) }));
-  const count = (state: string) => rows.filter(({ delivery }) => delivery?.state === state).length;
+  const failures = rows.filter(({ delivery }) => delivery?.state === 'failed').length;
 
   return (
     <>
-      <Section title="Providers" aside={`${count('sent')} of ${rows.length} reached`} />
+      <Section title="Providers" aside={reachOf(report)} />
       <Rows>
         {rows.map(({ id, delivery }) => {
           const look = DELIVERY_LOOKS[delivery?.state ?? (report.sync ? 'pending' : 'sending')];
@@ -39,11 +39,11 @@ export function Deliveries({ report }: { report: Local<HazardReport> }) {
           );
         })}
       </Rows>
-      {count('failed') > 0 &&
+      {failures > 0 &&
         (mayResend(user, report) ? (
           <>
             <Notice title={error} />
-            <Button label={`Retry ${counted(count('failed'), 'provider')}`} icon="refresh" busy={busy} onPress={run} />
+            <Button label={`Retry ${counted(failures, 'provider')}`} icon="refresh" busy={busy} onPress={run} />
           </>
         ) : (
           <Text variant="secondary">The person who reported this, or a coordinator, can send it again.</Text>

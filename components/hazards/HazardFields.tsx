@@ -50,7 +50,7 @@ export function HazardFields({ control }: Pick<HazardForm, 'control'>) {
         label="Description"
         multiline
         limit={LIMITS.description}
-        hint="People outside your organisation will read this. Name nobody."
+        hint="Providers will read this, so name nobody."
       />
       <PhotoField parentKind="hazardReports" max={1} value={photos.field.value} onChange={photos.field.onChange} />
       <PositionPicker

@@ -1,12 +1,11 @@
 import { orderBy } from 'es-toolkit';
+import { ShortList } from '@/components/detail/ShortList';
 import { Badge } from '@/components/ui/Badge';
 import { knownIcon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import { Rows } from '@/components/ui/Rows';
 import { Section } from '@/components/ui/Section';
 import { KIND_LOOKS } from '@/constants/icons';
-import { counted } from '@/domain/format';
-import { statusOf } from '@/domain/hazard-notice';
+import { reachOf, statusOf } from '@/domain/hazard-notice';
 import { QUERIES } from '@/domain/queries';
 import { useFormat } from '@/hooks/use-format';
 import { useGo } from '@/hooks/use-go';
@@ -28,8 +27,9 @@ export function HazardReports({ encampmentId, incidentId = '' }: { encampmentId?
   return (
     <>
       <Section title="Hazard reports" aside={records.length} />
-      <Rows>
-        {orderBy(records, ['createdAt'], ['desc']).map((report) => {
+      <ShortList
+        items={orderBy(records, ['createdAt'], ['desc'])}
+        renderItem={(report) => {
           const look = DELIVERY_LOOKS[report.sync ?? statusOf(report, +now) ?? 'sending'];
           return (
             <Row
@@ -38,13 +38,13 @@ export function HazardReports({ encampmentId, incidentId = '' }: { encampmentId?
               tone={KIND_LOOKS.hazardReports.tone}
               stripe={look.tone}
               title={report.type}
-              detail={`${format.ago(report.createdAt)} · ${counted(report.providerIds.length, 'provider')}`}
+              detail={`${format.day(format.dateOf(report.createdAt))} · ${reachOf(report)}`}
               trailing={<Badge {...look} />}
               onPress={() => go.to('Hazard', { id: report.id })}
             />
           );
-        })}
-      </Rows>
+        }}
+      />
     </>
   );
 }

@@ -11,11 +11,11 @@ export const DELIVERY_LOOKS: Record<Delivery['state'] | 'pending', Look> = {
   failed: { label: 'Failed', icon: 'alert-circle-outline', tone: 'bad' },
 };
 
-/** Where a provider's notices go. A webhook's path may hold a token, so only its host is shown. */
+/** Where a provider's notices go. */
 export function routeLook(provider: Provider | undefined): Pick<Look, 'label' | 'icon'> {
   const route = provider && routeOf(provider.contactChannel);
   if (!route) return { icon: 'help-circle-outline', label: 'No address' };
   return route.by === 'email'
     ? { icon: 'email-outline', label: route.address }
-    : { icon: 'web', label: `Their system at ${new URL(route.address).hostname}` };
+    : { icon: 'web', label: 'Straight to their system' };
 }

@@ -28,7 +28,7 @@ export function PhotoFacts({ photo }: { photo: Photo }) {
       <Inline gap="none">
         <Stack fill gap="hair" style={{ alignItems: 'flex-start' }}>
           <Text variant="strong" colour={photo.caption ? 'ink' : 'muted'}>
-            {photo.caption || 'No caption'}
+            {photo.caption.replace(/\s+/g, ' ') || 'No caption'}
           </Text>
           <Text variant="secondary">
             {author} · {format.moment(photo.createdAt)}

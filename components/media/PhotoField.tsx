@@ -1,9 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Dialog } from '@/components/ui/Dialog';
 import { Icon } from '@/components/ui/Icon';
 import { Labelled } from '@/components/ui/Labelled';
 import { Inline } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE, tint } from '@/constants/theme';
+import { counted } from '@/domain/format';
 import { LIMITS } from '@/domain/limits';
 import type { Photo } from '@/domain/records/places';
 import { useFormPhotos, type FormPhotos } from '@/hooks/media/use-form-photos';
@@ -23,7 +25,7 @@ interface Props extends FormPhotos {
 export function PhotoField({ parentKind, value, onChange, max, label }: Props) {
   const most = max ?? LIMITS.photosAtOnce;
   const { picker, remove } = useFormPhotos({ value, onChange }, most);
-  const backgroundColor = tint(usePalette().scrim, 0.7);
+  const { scrim, primary } = usePalette();
   return (
     <Labelled label={label ?? (most > 1 ? 'Photos' : 'Photo')} aside="Optional">
       {value.length > 0 && (
@@ -32,7 +34,7 @@ export function PhotoField({ parentKind, value, onChange, max, label }: Props) {
             <View key={key}>
               <Thumbnail photoKey={key} size={111} />
               <Touchable aria-label={`Remove photo ${index + 1}`} onPress={() => remove(key)} style={styles.remove}>
-                <View style={[styles.cross, { backgroundColor }]}>
+                <View style={[styles.cross, { backgroundColor: tint(scrim, 0.7) }]}>
                   <Icon name="close" size={18} colour="onHeader" />
                 </View>
               </Touchable>
@@ -46,6 +48,12 @@ export function PhotoField({ parentKind, value, onChange, max, label }: Props) {
         </Inline>
       )}
       {picker.sheet && <AddPhotoSheet picker={picker} parentKind={parentKind} />}
+      {/* It covers the form, which must not be saved without these photos. */}
+      {picker.preparing > 0 && (
+        <Dialog title={`Preparing ${counted(picker.preparing, 'photo')}`}>
+          <ActivityIndicator aria-hidden size="large" color={primary} />
+        </Dialog>
+      )}
     </Labelled>
   );
 }

@@ -1,4 +1,5 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
 import type { Photo } from '@/domain/records/places';
 import type { Album } from '@/hooks/media/use-photos';
@@ -18,25 +19,32 @@ interface Props {
 /** Swipes through an album, and follows it when something else chooses the photo. */
 export function PhotoPager({ album: { photos, index, show }, locked, children }: Props) {
   const carousel = useRef<CarouselRef>(null);
+  // Unless it is told the height, a slide keeps the one that it first had.
+  const [height, setHeight] = useState<number>();
   useEffect(() => {
     if (carousel.current?.getCurrentIndex() !== index) carousel.current?.scrollTo({ index, animated: false });
   }, [index]);
 
   return (
-    <Carousel
-      // A photo that comes or goes shifts the others' places.
-      key={photos.length}
-      ref={carousel}
-      data={photos}
-      keyExtractor={({ id }) => id}
-      defaultIndex={index}
-      loop={false}
-      renderWindowSize={3}
-      scrollEnabled={!locked && photos.length > 1}
-      onConfigurePanGesture={sidewaysOnly}
-      onSnapToItem={(landed) => landed !== index && show(landed)}
-      renderItem={(slide) => children(slide.item, slide.index === index)}
-      style={{ flex: 1 }}
-    />
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
+    >
+      <Carousel
+        // A photo that comes or goes shifts the others' places.
+        key={photos.length}
+        ref={carousel}
+        data={photos}
+        keyExtractor={({ id }) => id}
+        defaultIndex={index}
+        loop={false}
+        renderWindowSize={3}
+        scrollEnabled={!locked && photos.length > 1}
+        onConfigurePanGesture={sidewaysOnly}
+        onSnapToItem={(landed) => landed !== index && show(landed)}
+        renderItem={(slide) => children(slide.item, slide.index === index)}
+        style={{ height: height ?? '100%' }}
+      />
+    </View>
   );
 }

@@ -1,4 +1,6 @@
+import { usePreventRemove, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useWorkspace } from '@/context/session';
 import { hazardChanges, hazardForm, type FilledHazard } from '@/domain/hazard-form';
 import { namesIn } from '@/domain/hazard-notice';
@@ -22,6 +24,7 @@ function namesAround(place: Encampment | Incident, { encampments, incidents, cli
 /** A report is filled in, previewed and only then saved. */
 export function useHazardForm(place: Encampment | Incident) {
   const go = useGo();
+  const navigation = useNavigation();
   const { outbox, store } = useWorkspace();
   const [preview, setPreview] = useState<{ report: FilledHazard; names: string[] } | null>(null);
   const seenAt =
@@ -34,15 +37,21 @@ export function useHazardForm(place: Encampment | Incident) {
     async save(report) {
       const id = newId();
       await outbox.save(...hazardChanges(id, report, seenAt));
-      setPreview(null);
       go.replace('Hazard', { id });
     },
   });
+
+  // Back from the preview returns to the fields.
+  usePreventRemove(preview !== null, ({ data: { action } }) =>
+    ['GO_BACK', 'POP'].includes(action.type) ? setPreview(null) : navigation.dispatch(action),
+  );
+  const [invalid] = Object.values(useFormState({ control: draft.control }).errors);
 
   const show = (report: FilledHazard) =>
     setPreview({ report, names: namesIn(report.description, namesAround(place, store)) });
   return {
     ...draft,
+    error: invalid?.message ?? draft.error,
     preview,
     openPreview: () => draft.form.handleSubmit(show)(),
     closePreview: () => setPreview(null),

@@ -1,9 +1,10 @@
 import { NavigationRouteContext } from '@react-navigation/native';
 import { uniqBy } from 'es-toolkit';
-import { useContext, useEffect, useEffectEvent, useReducer } from 'react';
+import { useContext, useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
 import { useWorkspace } from '@/context/session';
 import type { StagedPhoto } from '@/domain/staged-photos';
-import { collectPhotos } from '@/services/media/intake';
+import { arrivalsOf, collectPhotos } from '@/services/media/intake';
 import { unstage } from '@/services/media/staging';
 import { usePhotoPicker } from './use-photo-picker';
 
@@ -17,7 +18,7 @@ export function useFormPhotos({ value, onChange }: FormPhotos, max: number) {
   const workspace = useWorkspace();
   const route = useContext(NavigationRouteContext);
   const draftKey = ['photos', route?.name, ...Object.values(route?.params ?? {}).filter(Boolean)].join('/');
-  const [arrivals, noteArrival] = useReducer((count: number) => count + 1, 0);
+  const arrivals = useStore(arrivalsOf(workspace));
 
   const collect = useEffectEvent(() => {
     const arrived = collectPhotos(workspace, draftKey);
@@ -30,7 +31,7 @@ export function useFormPhotos({ value, onChange }: FormPhotos, max: number) {
   }, [arrivals]);
 
   return {
-    picker: usePhotoPicker({ draftKey }, max - value.length, noteArrival),
+    picker: usePhotoPicker({ draftKey }, max - value.length),
     remove(key: string) {
       onChange(value.filter((photo) => photo.key !== key));
       void unstage(workspace, key);

@@ -6,7 +6,7 @@ import type { PhotoSource } from '@/services/media/picker';
 import { useIntake } from './use-intake';
 
 /** From "Add photos" to photos at their destination. */
-export function usePhotoPicker(destination: Destination, limit: number, onEach: () => void) {
+export function usePhotoPicker(destination: Destination, limit: number, onEach?: () => void) {
   const workspace = useWorkspace();
   const [sheet, setSheet] = useState<{ denied?: PhotoSource } | null>(null);
   const { take, preparing } = useIntake(onEach);

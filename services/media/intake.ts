@@ -1,7 +1,10 @@
 import { noop } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
+import { inOrder } from '@/domain/in-order';
 import type { PhotoParent } from '@/domain/photos';
 import { photoChanges, type StagedPhoto } from '@/domain/staged-photos';
 import { newId } from '@/services/ids';
+import { perWorkspace } from '@/services/per-workspace';
 import type { Workspace } from '@/services/workspace';
 import { openPicker, pickedWhileAway, type PhotoSource } from './picker';
 import { deleteTemporary, shrink } from './shrink';
@@ -21,6 +24,14 @@ export interface Batch {
   /** How many were chosen beyond the limit, which not every picker enforces. */
   surplus: number;
 }
+
+/** Batches that a full phone had no room for. */
+export const stalledBatches = perWorkspace(() => new Set<Batch>());
+
+/** Counts the photos left for forms, so that an open form knows when to collect. */
+export const arrivalsOf = perWorkspace(() => createStore(() => 0));
+
+const inTurn = inOrder();
 
 async function noteBatch({ unsent: { vault } }: Workspace, destination: Destination, uris: string[], limit: number) {
   const files = uris.slice(0, limit).map((uri) => ({ uri, key: newId() }));
@@ -54,16 +65,14 @@ export function collectPhotos({ drafts }: Workspace, draftKey: string) {
   return waiting;
 }
 
-async function deliver({ outbox, drafts }: Workspace, photo: StagedPhoto, to: Destination) {
-  if ('draftKey' in to) drafts.set(to.draftKey, [...(drafts.get<StagedPhoto[]>(to.draftKey) ?? []), photo]);
-  else await outbox.save(...photoChanges([photo], to.parentKind, to.parentId));
+async function deliver(workspace: Workspace, photo: StagedPhoto, to: Destination) {
+  const { outbox, drafts } = workspace;
+  if ('parentId' in to) return outbox.save(...photoChanges([photo], to.parentKind, to.parentId));
+  drafts.set(to.draftKey, [...(drafts.get<StagedPhoto[]>(to.draftKey) ?? []), photo]);
+  arrivalsOf(workspace).setState((count) => count + 1);
 }
 
-/**
- * Resizes, seals and delivers each file in turn, and only then deletes the picker's copy.
- * If it throws, the batch still holds what is left and can be taken in again.
- */
-export async function takeIn(workspace: Workspace, batch: Batch, onEach: () => void = noop) {
+async function sealEach(workspace: Workspace, batch: Batch, onEach: () => void) {
   const { vault } = workspace.unsent;
   const tally = { added: 0, unreadable: 0 };
   await workspace.loaded;
@@ -81,3 +90,16 @@ export async function takeIn(workspace: Workspace, batch: Batch, onEach: () => v
   }
   return tally;
 }
+
+/**
+ * Resizes, seals and delivers each file in turn, and only then deletes the picker's copy.
+ * If it throws, the batch still holds what is left and can be taken in again.
+ */
+export const takeIn = (workspace: Workspace, batch: Batch, onEach: () => void) =>
+  inTurn(() => {
+    stalledBatches(workspace).delete(batch);
+    return sealEach(workspace, batch, onEach).catch((error: unknown) => {
+      stalledBatches(workspace).add(batch);
+      throw error;
+    });
+  });

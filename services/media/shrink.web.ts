@@ -4,9 +4,8 @@ export const deleteTemporary = async (uri: string) => URL.revokeObjectURL(uri);
 
 async function encode(image: ImageBitmap, size: PhotoSize) {
   const { width, height } = fitWithin(image, RENDITIONS[size].edge);
-  const fitted = await createImageBitmap(image, { resizeWidth: width, resizeHeight: height, resizeQuality: 'medium' });
   const canvas = new OffscreenCanvas(width, height);
-  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(fitted);
+  canvas.getContext('2d')?.drawImage(image, 0, 0, width, height);
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: RENDITIONS[size].quality / 100 });
   return new Uint8Array(await jpeg.arrayBuffer());
 }

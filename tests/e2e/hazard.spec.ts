@@ -28,6 +28,9 @@ test('hazard: a report made offline reaches a mailbox and a webhook as previewed
   await addPhotos(page, await markedPhoto());
   await button(page, 'Remove photo 1').waitFor();
   await button(page, 'Preview report').click();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Remove photo 1')).toBeVisible();
+  await button(page, 'Preview report').dblclick({ position: { x: 300, y: 24 } });
   const previewed = await shown(page, /^Hazard: Fire risk/).textContent();
   await button(page, 'Send').click();
   await expect(shown(page, 'Not sent yet')).toBeVisible();

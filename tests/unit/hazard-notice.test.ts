@@ -15,7 +15,7 @@ test('a notice gives the hazard in the environment’s time, and nothing about w
   expect(notice.text.split('\n')).toEqual([
     'Hazard: Needles',
     'Position: 44.05210, -123.08680 (within 8 m)',
-    'Reported: 2026-05-24 19:42 (America/Los_Angeles)',
+    'Reported: 24 May 2026, 19:42 local time',
     '',
     'About thirty, by the north pier.',
     '',

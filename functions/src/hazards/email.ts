@@ -3,6 +3,7 @@ import { SEND_TIMEOUT, type Envelope } from './envelope';
 
 const REASONS: Record<string, string> = {
   EAUTH: 'The mail server did not accept Roofward’s login. Contact support.',
+  ETLS: 'The mail server offered no secure connection. Contact support.',
   EENVELOPE: 'The mail server did not accept their address.',
   EMESSAGE: 'The mail server did not accept the message.',
 };
@@ -13,7 +14,8 @@ export async function sendEmail({ id, address, notice, photo }: Envelope) {
   if (!url || !from) throw new Refusal('not-configured', 'Email is not set up for your organisation. Contact support.');
   const { createTransport } = await import('nodemailer');
   const timeouts = { connectionTimeout: SEND_TIMEOUT, greetingTimeout: SEND_TIMEOUT, socketTimeout: SEND_TIMEOUT };
-  await createTransport({ url, ...timeouts })
+  const requireTLS = new URL(url).hostname !== '127.0.0.1';
+  await createTransport({ url, requireTLS, ...timeouts })
     .sendMail({
       from,
       to: address,

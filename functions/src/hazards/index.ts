@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { allowance } from '@/domain/allowance';
 import { mayResend } from '@/domain/hazard-notice';
+import { MINUTE } from '@/domain/local-time';
 import { id } from '@/domain/records/fields';
 import { Refusal } from '@/domain/refusal';
 import { readRecord } from '@/domain/wire';
@@ -9,6 +11,7 @@ import { onWritten } from '@/functions/src/platform/triggers';
 import { deliverHazard } from './deliver';
 
 const ROOM = { timeoutSeconds: 120, memory: '512MiB' } as const;
+const mayRetry = allowance(20, MINUTE);
 
 export const sendHazard = onWritten(
   'hazardReports/{id}',
@@ -20,6 +23,7 @@ export const sendHazard = onWritten(
 export const retryHazard = memberCallable(
   z.object({ reportId: id }),
   async ({ reportId }, { user, environment, db }) => {
+    if (!mayRetry(user.id, performance.now())) throw new Refusal('too-many', 'Too many retries. Wait a minute.');
     const report = readRecord('hazardReports', await db.collection('hazardReports').doc(reportId).get());
     if (!report.ownerId) throw new Refusal('not-found', 'This report is no longer on record.');
     if (!mayResend(user, report))

@@ -1,4 +1,6 @@
 import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
+import { allowance } from '@/domain/allowance';
+import { HOUR } from '@/domain/local-time';
 import { CHUNK_BYTES, requirePhotoSize } from '@/domain/photos';
 import { Refusal } from '@/domain/refusal';
 import { stamped } from '@/functions/src/platform/databases';
@@ -6,6 +8,8 @@ import { renditionsOf, requirePhotoFormat } from './renditions';
 import { chunksOf, manifestOf, partialOf, recordOf, writeMedia } from './store';
 
 const FEWEST_BYTES = 8 * 1024;
+/** For each user, on each instance. */
+const mayBegin = allowance(2_000, HOUR);
 const LOST_A_RACE: unknown[] = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND];
 
 export interface Part {
@@ -72,6 +76,8 @@ export async function receivePart(db: Firestore, part: Part): Promise<number> {
   const end = offset + bytes.length;
   requirePhotoSize(Math.max(length, end));
   if (offset === 0) requirePhotoFormat(bytes);
+  if (offset === 0 && !mayBegin(part.ownerId, performance.now()))
+    throw new Refusal('too-many', 'Too many photos in one hour. Retry later.');
   if (end > length) throw new Refusal('invalid', 'This part runs past the end of the file.');
   if (end < length && (bytes.length < FEWEST_BYTES || bytes.length > CHUNK_BYTES))
     throw new Refusal(
