@@ -4,9 +4,11 @@ import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-nativ
 import type { Photo } from '@/domain/records/places';
 import type { Album } from '@/hooks/media/use-photos';
 
+export const SWIPE_START = 12;
+
 /** Leaves upward drags to the page, and pinches to the photo. */
 function sidewaysOnly(gesture: CarouselPanGesture) {
-  gesture.activeOffsetX([-12, 12]).maxPointers(1);
+  gesture.activeOffsetX([-SWIPE_START, SWIPE_START]).maxPointers(1);
   gesture.config.touchAction = 'pan-y';
 }
 
@@ -38,6 +40,9 @@ export function PhotoPager({ album: { photos, index, show }, locked, children }:
         keyExtractor={({ id }) => id}
         defaultIndex={index}
         loop={false}
+        // Paging would spring back from a slow drag, however long.
+        snapMode="nearest"
+        snapMomentum={0.15}
         renderWindowSize={3}
         scrollEnabled={!locked && photos.length > 1}
         onConfigurePanGesture={sidewaysOnly}

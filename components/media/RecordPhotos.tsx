@@ -27,7 +27,7 @@ export function RecordPhotos({ parentKind, parentId }: Props) {
     (entry) => isNewPhoto(entry) && entry.state === 'failed' && entry.fields.parentId === parentId,
   );
   const hasPhotos = album.photos.length > 0;
-  // The record names its photos before their details have come, so the first can start to load.
+  // The record names its photos before their details have come, so the page need not jump.
   const parent = useRecord(parentKind, parentId);
   const newestKey = parent && ('photoKeys' in parent ? parent.photoKeys : parent.mediaKeys).at(-1);
 
@@ -36,7 +36,7 @@ export function RecordPhotos({ parentKind, parentId }: Props) {
       {hasPhotos && <PhotoCarousel album={album} />}
       {!hasPhotos && newestKey && album.source.status !== 'live' ? (
         <PhotoFrame>
-          <LargePhoto photoKey={newestKey} upTo="preview" />
+          <LargePhoto photoKey={newestKey} upTo="thumbnail" />
         </PhotoFrame>
       ) : null}
       <Inline>

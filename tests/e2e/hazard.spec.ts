@@ -28,6 +28,7 @@ test('hazard: a report made offline reaches a mailbox and a webhook as previewed
   await addPhotos(page, await markedPhoto());
   await button(page, 'Remove photo 1').waitFor();
   await button(page, 'Preview report').click();
+  await shown(page, 'Check and send').waitFor();
   await button(page, 'Back').click();
   await expect(button(page, 'Remove photo 1')).toBeVisible();
   await button(page, 'Preview report').dblclick({ position: { x: 300, y: 24 } });

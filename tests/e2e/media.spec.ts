@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { readMedia } from '@/functions/src/media/store';
 import { button, cutServer, expect, field, replicaSaved, shown, test } from '@/tests/support/browser';
 import { addPhotos, MEDIA_FUNCTION } from '@/tests/support/media-screens';
@@ -8,6 +9,16 @@ import { allStored, db, freshRegion, stored, TEAM } from '@/tests/support/region
 const AT_CAMP = { at: '/encampment/bridge' };
 const sentTiles = (page) => button(page, /^Photo \d+$/);
 const keysOnCamp = async () => (await stored('encampments', 'bridge')).mediaKeys;
+
+/** It comes to rest before it lifts, so that it turns one photo however fast the machine is. */
+async function swipe({ mouse }) {
+  await mouse.move(340, 200);
+  await mouse.down();
+  await mouse.move(41, 200, { steps: 10 });
+  await delay(350);
+  await mouse.move(40, 200);
+  await mouse.up();
+}
 
 test.beforeEach(() => freshRegion((region) => addCamp(region, 'bridge')));
 
@@ -31,15 +42,13 @@ test('media: two workers add photos to one camp offline, and both sets arrive', 
   for (const key of await keysOnCamp())
     expect(await looksOf(await readMedia(db, key))).toEqual({ width: 600, height: 400, top: UPRIGHT });
 
+  await swipe(wren);
+  await expect(shown(wren, '2 / 4')).toBeVisible();
   await button(wren, 'Open photo').click();
   await expect(shown(wren, /^Kofi Mensah · /)).toBeVisible();
   await expect(button(wren, 'Remove')).toBeHidden();
-  await wren.mouse.move(340, 300);
-  await wren.mouse.down();
-  await wren.mouse.move(40, 300, { steps: 6 });
-  await wren.mouse.up();
-  await expect(shown(wren, 'Photo 2 of 4')).toBeVisible();
-  await button(wren, 'Next photo').click();
+  await swipe(wren);
+  await expect(shown(wren, 'Photo 3 of 4')).toBeVisible();
   await button(wren, 'Edit caption').click();
   await field(wren, 'What it shows').fill('Flooded path');
   await button(wren, 'Save caption').click();

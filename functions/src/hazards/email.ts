@@ -10,7 +10,8 @@ const REASONS: Record<string, string> = {
 
 /** Plain text only, so nothing that a worker types can become markup. */
 export async function sendEmail({ id, address, notice, photo }: Envelope) {
-  const { ROOFWARD_SMTP_URL: url, ROOFWARD_MAIL_FROM: from } = process.env;
+  const url = process.env.ROOFWARD_SMTP_URL;
+  const from = process.env.ROOFWARD_MAIL_FROM;
   if (!url || !from) throw new Refusal('not-configured', 'Email is not set up for your organisation. Contact support.');
   const { createTransport } = await import('nodemailer');
   const timeouts = { connectionTimeout: SEND_TIMEOUT, greetingTimeout: SEND_TIMEOUT, socketTimeout: SEND_TIMEOUT };
