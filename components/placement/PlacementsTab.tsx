@@ -31,6 +31,7 @@ export function PlacementsTab({ client, header }: { client: Client; header: Reac
             {!current && <UnconfirmedNotice clientId={client.id} />}
             {current && <Section title={open ? 'Current' : 'Just ended'} />}
             {current && <ReservationCard {...current} />}
+            {current && earlier.length === 0 && <Section title="Earlier" />}
           </>
         }
       />

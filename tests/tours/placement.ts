@@ -46,6 +46,8 @@ export const tour: Tour = {
     await seeOnce(worker, 'Choose a reason', 'release');
     await worker.goto('/client/jordan');
     await seeOnce(worker, 'Cancel request', 'requested');
+    await button(worker, 'Add needs').click();
+    await seeOnce(worker, 'Save needs', 'needs');
     await worker.close();
 
     const page = await phone(TEAM.coordinator, { at: '/requests' });
@@ -53,10 +55,12 @@ export const tour: Tour = {
     await button(card(page, 'Terrence'), 'Decline').click();
     await seeOnce(page, 'Usual reasons', 'decline');
 
-    await page.goto('/client/rosa');
+    await page.goto('/inventory/harbor-house');
+    await button(page, /^Rosa/).click();
+    await seeOnce(page, 'Open profile', 'sheet');
     await button(page, 'Set last night').click();
     await seeOnce(page, 'From tonight', 'last-night');
-    await button(page, 'Close').click();
+    await button(page.getByRole('dialog', { name: 'Set last night' }), 'Close').click();
     await button(page, 'Move').click();
     await seeOnce(page, 'Move here', 'move');
 
