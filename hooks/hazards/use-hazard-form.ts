@@ -1,7 +1,8 @@
 import { usePreventRemove, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import type { FieldErrors } from 'react-hook-form';
 import { useWorkspace } from '@/context/session';
+import { useToast } from '@/context/toast';
 import { hazardChanges, hazardForm, type FilledHazard } from '@/domain/hazard-form';
 import { namesIn } from '@/domain/hazard-notice';
 import { sightingOf } from '@/domain/placed';
@@ -24,6 +25,7 @@ function namesAround(place: Encampment | Incident, { encampments, incidents, cli
 /** A report is filled in, previewed and only then saved. */
 export function useHazardForm(place: Encampment | Incident) {
   const go = useGo();
+  const toast = useToast();
   const navigation = useNavigation();
   const { outbox, store } = useWorkspace();
   const [preview, setPreview] = useState<{ report: FilledHazard; names: string[] } | null>(null);
@@ -45,15 +47,15 @@ export function useHazardForm(place: Encampment | Incident) {
   usePreventRemove(preview !== null, ({ data: { action } }) =>
     ['GO_BACK', 'POP'].includes(action.type) ? setPreview(null) : navigation.dispatch(action),
   );
-  const [invalid] = Object.values(useFormState({ control: draft.control }).errors);
 
   const show = (report: FilledHazard) =>
     setPreview({ report, names: namesIn(report.description, namesAround(place, store)) });
+  // The field at fault may be scrolled out of sight.
+  const pointOut = (errors: FieldErrors) => toast({ tone: 'info', message: String(Object.values(errors)[0]?.message) });
   return {
     ...draft,
-    error: invalid?.message ?? draft.error,
     preview,
-    openPreview: () => draft.form.handleSubmit(show)(),
+    openPreview: () => draft.form.handleSubmit(show, pointOut)(),
     closePreview: () => setPreview(null),
   };
 }
