@@ -13,7 +13,7 @@ export const inBatches = (
   documents: { ref: DocumentReference }[],
   write: (batch: WriteBatch, ref: DocumentReference) => WriteBatch,
 ) =>
-  inSteps(`${doing}, in batches`, chunk(documents, BATCH_SIZE), (some) =>
+  inSteps(doing, chunk(documents, BATCH_SIZE), (some) =>
     some.reduce((batch, { ref }) => write(batch, ref), db.batch()).commit(),
   );
 

@@ -128,6 +128,14 @@ describe('in a region with one bed taken', () => {
     expect(await beds()).toEqual({ 'Quay House': 5, Vouchers: 3, 'Vouchers (Lifeline)': 6 });
   });
 
+  test('inventory: a shelter that becomes confidential loses its address, from its name too', async () => {
+    const list = (mark) => ['Name,Beds,Address,DV', 'Church,8,1 Elm St,', `Church,9,2 Oak St,${mark}`];
+    await importing('inventory', ...list(''));
+    await importing('inventory', ...list('yes'));
+    expect(await beds()).toEqual({ 'Church (1 Elm St)': 8, Church: 9 });
+    expect(JSON.stringify(await allStored('inventory'))).not.toMatch('Oak');
+  });
+
   test.each([
     ['a bad row', 'Quay House,lots,', /“lots” is not a number/],
     ['a row that the rules of placement refuse', 'Quay House,5,yes', /Clients are on record/],

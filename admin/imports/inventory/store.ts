@@ -60,8 +60,9 @@ function match(shelters: Shelter[], stored: { id: string; name: string }[]): Sav
     if (rows.has(id))
       refuseRow(row, `This row and row ${rows.get(id)} could both be ${quoted(name)}. Give one a name of its own`);
     rows.set(id, row);
-    // A name that a coordinator has changed, or that tells namesakes apart, stays.
-    return { id, row, fields: idFrom(name) === idFrom(fields.name) ? fields : omit(fields, ['name']) };
+    // A name that a coordinator has changed, or that tells namesakes apart, stays, unless it holds a refuge's address.
+    const givesAway = fields.confidential && partsOf(id).details[1] !== '0';
+    return { id, row, fields: givesAway || idFrom(name) === idFrom(fields.name) ? fields : omit(fields, ['name']) };
   });
 }
 
