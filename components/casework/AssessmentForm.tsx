@@ -13,7 +13,7 @@ import { clientName, type Client, type Question } from '@/domain/records/people'
 import { useSitting } from '@/hooks/clients/use-sitting';
 import type { Paper } from '@/services/casework/sitting';
 
-const NAMED = 5;
+const NAMED = 3;
 
 const stillToAnswer = (open: number[]) =>
   `${counted(open.length, 'question')} still to answer: no. ${open.slice(0, NAMED).join(', ')}${open.length > NAMED ? '…' : ''}`;

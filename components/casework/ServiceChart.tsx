@@ -13,9 +13,10 @@ import { usePalette } from '@/hooks/use-palette';
 
 const BAR = { tallest: 64, shortest: 3 };
 
-export const inAll = (total: number) => `${total.toLocaleString('en')} in all`;
-
 /** `current` is false while the figures come from this phone alone. */
+export const inAll = (total: number, current: boolean) =>
+  `${total.toLocaleString('en')} ${current ? 'in all' : 'on this phone'}`;
+
 export function ServiceChart({ bars, types, current }: UseChart & { current: boolean }) {
   const { primary, line } = usePalette();
   const format = useFormat();
@@ -25,7 +26,10 @@ export function ServiceChart({ bars, types, current }: UseChart & { current: boo
       <Inline style={{ justifyContent: 'space-between' }}>
         <Text variant="strong">Last {CHARTED_MONTHS} months</Text>
         <Text variant="label" colour="muted">
-          {inAll(sumBy(bars, ({ total }) => total)) + (current ? '' : ' on this phone')}
+          {inAll(
+            sumBy(bars, ({ total }) => total),
+            current,
+          )}
         </Text>
       </Inline>
       <Inline

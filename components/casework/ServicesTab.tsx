@@ -57,6 +57,7 @@ export function ServicesTab({ client: { id: clientId }, header }: TabProps) {
   const format = useFormat();
   const history = useServiceHistory(clientId);
   const { records, chart, totalIn, status } = history;
+  const current = status === 'live';
   return (
     <List
       items={records}
@@ -71,7 +72,7 @@ export function ServicesTab({ client: { id: clientId }, header }: TabProps) {
             label="Log service"
             onPress={() => go.to('ServiceForm', { clientId })}
           />
-          {chart && records.length > 0 && <ServiceChart {...chart} current={status === 'live'} />}
+          {chart && records.length > 0 && <ServiceChart {...chart} current={current} />}
         </>
       }
       empty={{
@@ -81,7 +82,7 @@ export function ServicesTab({ client: { id: clientId }, header }: TabProps) {
       }}
       sectionOf={({ date }) => {
         const total = totalIn(monthOf(date));
-        return { title: format.month(date), aside: total === null ? undefined : inAll(total) };
+        return { title: format.month(date), aside: total === null ? undefined : inAll(total, current) };
       }}
       renderItem={(service) => <ServiceRow service={service} />}
     />

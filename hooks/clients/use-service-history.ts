@@ -8,9 +8,8 @@ import { useQuery } from '@/hooks/use-query';
 export function useServiceHistory(clientId: string) {
   const history = useQuery(QUERIES.servicesOf(clientId));
   const { records, hasMore, status } = history;
-  // Until the server has answered, what ends on a page's edge may be only where the last visit stopped.
-  const cutShort =
-    hasMore || (status !== 'live' && records.filter(({ updatedAt }) => updatedAt > 0).length % PAGE_SIZE === 0);
+  // Until the server has answered, a full page may be only where the last visit stopped.
+  const cutShort = hasMore || (status === 'loading' && records.length >= PAGE_SIZE);
   const use = serviceUse(records, cutShort, useFormat().today);
   const needsMore = hasMore && !use.chart;
   const loadMore = useEffectEvent(history.loadMore);

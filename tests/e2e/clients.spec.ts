@@ -2,6 +2,7 @@ import { TEMPLATES } from '@/dev/sample/templates';
 import { spot, TOWN_CENTRE } from '@/dev/sample/town';
 import { stamped } from '@/functions/src/platform/databases';
 import { button, cutServer, expect, field, openTab, replicaSaved, shown, test } from '@/tests/support/browser';
+import { markedPhoto } from '@/tests/support/photos';
 import { addClient } from '@/tests/support/records';
 import { allStored, db, freshRegion, stored, TEAM } from '@/tests/support/region';
 
@@ -36,6 +37,11 @@ test('check 6: a client created in airplane mode is pending, then reaches anothe
   await field(page, 'First name').fill('Katharine');
   await field(page, 'Birth year').fill('1980');
   await expect(button(page, /Katherine.*Born 1980/)).toBeVisible();
+  for (const name of ['Add photo', 'Yes, they agreed']) await button(page, name).click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose from library').click();
+  await (await chooser).setFiles({ name: 'portrait.jpg', mimeType: 'image/jpeg', buffer: await markedPhoto() });
+  await expect(button(page, 'Remove photo 1')).toBeVisible();
   await expect(shown(page, /^Within /)).toBeVisible();
   await button(page, 'Save client').click();
   await expect(button(page, 'Place client')).toBeVisible();
@@ -46,6 +52,7 @@ test('check 6: a client created in airplane mode is pending, then reaches anothe
   await page.context().setOffline(false);
   await expect(button(page, /Katharine/)).not.toContainText('Pending');
   await expect(button(other, /Katharine.*Born 1980 · seen/)).toBeVisible({ timeout: 60_000 });
+  await expect(button(other, /Katharine/).locator('img')).toBeVisible({ timeout: 60_000 });
   expect(await allStored('clients')).toHaveLength(4);
   expect(await allStored('encounters')).toMatchObject([{ ...TOWN_CENTRE, userId: TEAM.worker.id }]);
 });
@@ -122,7 +129,7 @@ test('casework written offline survives a restart and reaches the server', async
   await field(page, 'Date').fill('2026-05-24');
   await button(page, 'Save service').click();
   await expect(shown(page, /^24 May.* · Wren Adler/)).toBeVisible();
-  await expect(shown(page, /^May 2026$/).locator('..')).toContainText('2 in all');
+  await expect(shown(page, /^May 2026$/).locator('..')).toContainText('2 on this phone');
 
   await openTab(page, 'Encounters');
   await button(page, 'New encounter').click();

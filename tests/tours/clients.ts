@@ -1,21 +1,23 @@
 import { add as addCasework } from '@/dev/sample/extras/casework';
 import { LOGINS } from '@/dev/logins';
 import { riverCounty } from '@/dev/sample/river-county';
+import { storeDocuments } from '@/dev/sample/store';
 import { button, cutServer, field, openTab, shown } from '@/tests/support/browser';
 import { freshRegion, TEAM } from '@/tests/support/region';
 import type { Tour } from '@/tests/support/tours';
 
-function copySample(region) {
+function storeSample(region) {
   for (const [path, content] of riverCounty(Date.now()).documents)
     if (!path.startsWith('activities/')) region.documents.set(path, content);
   for (const { id, displayName } of Object.values(LOGINS)) region.put('staff', id, { displayName });
   addCasework(region);
+  return storeDocuments(region.environment.id, region.documents);
 }
 
 export const tour: Tour = {
   name: 'clients',
   async walk({ phone, see }) {
-    await freshRegion(copySample);
+    const region = await freshRegion();
     const page = await phone(TEAM.worker);
     const tap = (name) => button(page, name).first().click();
     const seeWith = async (text, state) => {
@@ -24,7 +26,10 @@ export const tour: Tour = {
     };
 
     await openTab(page, 'Clients');
-    await seeWith('Sparrow', 'list');
+    await seeWith('No clients yet', 'empty');
+    await storeSample(region);
+    await shown(page, `${region.all('clients').length} people`).waitFor();
+    await see(page, 'list');
     await tap(/Rosa/);
     await seeWith('Earlier', 'profile');
     await openTab(page, 'Notes');
@@ -74,9 +79,8 @@ export const tour: Tour = {
     await field(page, 'Note').fill('Would like a bed by Friday.');
     await tap('Back');
     await tap('Add case note');
-    await seeWith('Your unsaved draft is back', 'note-form');
-    await tap('Back');
-    await tap('Back');
-    await seeWith('Pending', 'list-offline');
+    await page.evaluate('Storage.prototype.setItem = () => { throw new Error("Full"); }; true');
+    await tap('Save note');
+    await seeWith('storage may be full', 'note-failed');
   },
 };
