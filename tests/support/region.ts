@@ -1,7 +1,7 @@
 import { setServerClock } from '@/dev/adapters/server-clock';
 import { aimAtEmulators, LOOPBACK, PORTS } from '@/dev/local';
 import { login } from '@/dev/logins';
-import { PROJECT_ID } from '@/dev/project';
+import { PROJECT_ID, REGION } from '@/dev/project';
 import { TEST_REGION } from '@/dev/sample/environments';
 import type { MemoryRegion } from '@/dev/sample/memory-region';
 import { bareRegion } from '@/dev/sample/river-county';
@@ -34,8 +34,13 @@ export async function emptyDatabase(id: string) {
   if (!response.ok) throw new Error(await response.text());
 }
 
+/** The emulator runs one function at a time, so an answer means that every trigger queued before it has run. */
+export const functionsIdle = () =>
+  fetch(`http://${LOOPBACK}:${PORTS.functions}/${PROJECT_ID}/${REGION}/getServerTime`, { method: 'OPTIONS' });
+
 /** Empties the test region and gives it TEAM, the starter lists and whatever `fill` adds. Sample data is left alone. */
 export async function freshRegion(fill: (region: MemoryRegion) => unknown = () => {}, environment = {}) {
+  await functionsIdle();
   setServerClock(null);
   const region = bareRegion({ ...TEST_REGION, ...environment });
   await Promise.all([fill(region), emptyDatabase(TEST_REGION.id)]);

@@ -9,22 +9,23 @@ import { MIRRORED } from '@/services/sync/store';
 import { closePhones, openPhone, until } from '@/tests/support/phone';
 import { seeded } from '@/tests/support/random';
 import { addCamp, addClient, addIncident } from '@/tests/support/records';
-import { allStored, db, freshRegion, TEAM, unlistRegion } from '@/tests/support/region';
+import { allStored, db, freshRegion, functionsIdle, TEAM, unlistRegion } from '@/tests/support/region';
 import { CHANNEL, SHELTERS, workOf } from './work';
 
-const OPERATIONS = Number(process.env.BAD_NETWORK_OPERATIONS ?? 300);
-const SEED = process.env.BAD_NETWORK_SEED ?? 1;
-const PATIENCE = 180_000 + 150 * OPERATIONS;
+const OPERATIONS = 400;
+const SEEDS = range(Number(process.env.BAD_NETWORK_NIGHTS ?? 1));
+const PATIENCE = 240_000;
 const { worker, colleague, coordinator } = TEAM;
 
-afterAll(() => unlistRegion().finally(closePhones));
+afterEach(closePhones);
+afterAll(unlistRegion);
 
 /** Retries an assertion while triggers and listeners catch up. */
 async function eventually(assertion) {
   const holds = () =>
     assertion().then(
       () => true,
-      () => delay(1_000 + OPERATIONS),
+      () => delay(1_000),
     );
   await until(holds, PATIENCE / 3).catch(assertion);
 }
@@ -69,13 +70,13 @@ async function expectEachSaveOnce(phones, { saved, edits }) {
   expect(edits.filter(({ id }) => id in activities === failed.has(id))).toEqual([]);
 }
 
-test(
-  `bad network: ${OPERATIONS} operations on five phones lose nothing, double nothing and overbook nothing`,
-  async () => {
+test.each(SEEDS)(
+  `bad network: ${OPERATIONS} operations on five phones lose, double and overbook nothing (seed %i)`,
+  async (seed) => {
     await freshRegion(fill);
     // The coming evening in the region: no stay lapses during the run.
     setServerClock(new Date(new Date().setUTCHours(27, 0)));
-    const chance = seeded(SEED);
+    const chance = seeded(seed);
     const jpeg = await sharp({
       create: { width: 320, height: 240, channels: 3, noise: { type: 'gaussian', mean: 128, sigma: 60 } },
     })
@@ -101,6 +102,7 @@ test(
       const phone = chance.pick(phones);
       await doSomething(phone.workspace, `op${index}`);
       await delay(chance.below(80));
+      if (index % 20 === 0) await functionsIdle();
       if (chance.next() > 0.15) continue;
       mishaps.push(chance.pick(['cut', 'stalled', 'deaf', 'deaf', 'restart', 'good', 'good', 'good', 'good', 'good']));
       await (mishaps.at(-1) === 'restart' ? phone.restart() : phone.setSignal(mishaps.at(-1)));
