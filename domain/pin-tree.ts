@@ -69,31 +69,18 @@ export class Patch {
 const ACROSS = 2 ** 12;
 const LARGEST = 360 / ACROSS;
 
-/** Pins by place. A change costs the same however many there are, and so does a view. */
+/** Pins by place. A change touches only the patches that hold it, and a view only those that it shows. */
 export class PinTree {
-  private readonly byId = new Map<string, Pin>();
   private readonly roots = new Map<number, Patch>();
 
-  constructor(readonly kind: PinKind) {}
-
-  private rootOf({ lat, lng }: Pin) {
-    const column = Math.floor(lng / LARGEST);
-    const row = Math.floor(lat / LARGEST);
+  /** Adds a pin, or with -1 takes away one that was added. */
+  tally(pin: Pin, by: 1 | -1 = 1) {
+    const column = Math.floor(pin.lng / LARGEST);
+    const row = Math.floor(pin.lat / LARGEST);
     const key = 2 * ACROSS * row + column;
     let root = this.roots.get(key);
     if (!root) this.roots.set(key, (root = new Patch(column * LARGEST, row * LARGEST, LARGEST)));
-    return root;
-  }
-
-  /** With no position, the record has no pin. */
-  set(id: string, position: Position | null | undefined) {
-    const old = this.byId.get(id);
-    if (old?.lat === position?.lat && old?.lng === position?.lng) return;
-    if (old) this.rootOf(old).tally(old, -1);
-    if (!position) return void this.byId.delete(id);
-    const pin = { kind: this.kind, id, lat: position.lat, lng: position.lng };
-    this.byId.set(id, pin);
-    this.rootOf(pin).tally(pin, 1);
+    root.tally(pin, by);
   }
 
   /** Each pin in view is in one of these: alone, or with others in a patch at most `finest` degrees across. */

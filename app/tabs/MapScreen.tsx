@@ -37,7 +37,6 @@ function LiveMap({ inFront }: { inFront: boolean }) {
       <RegionMap
         ref={camera}
         centre={chosen?.position ?? here ?? defaultCenter}
-        zoom={ZOOM.streets}
         insets={{ top: top + SIZE.touch, bottom }}
         here={here}
         kinds={kinds}
@@ -51,7 +50,7 @@ function LiveMap({ inFront }: { inFront: boolean }) {
         {inFront && <MapNotices />}
       </Stack>
       <Stack style={[styles.floating, { bottom }]}>
-        <MapButtons onRecentre={(on) => camera.current?.moveTo(on, ZOOM.streets)} />
+        <MapButtons onRecentre={(on) => camera.current?.moveTo(on, ZOOM.blocks)} />
         {chosen && inFront && (
           <PreviewCard place={chosen} here={here} onHeight={setCardHeight} onClose={() => choose()} />
         )}

@@ -39,10 +39,7 @@ export function PlaceDetail({ record, when, buttons, fact, footer, children }: P
   const go = useGo();
   const format = useFormat();
   const isMine = useWorkspace().userId === record.ownerId;
-  const { kind, id, name, description, position, accuracy, status, news, sync } = placeOf(
-    record,
-    useRecords('incidentTypes'),
-  );
+  const { kind, id, name, position, accuracy, status, news, sync } = placeOf(record, useRecords('incidentTypes'));
   const { label } = KIND_LOOKS[kind];
   const showOnMap = () => go.backTo('Tabs', { screen: 'Map', params: { kind, id } });
   return (
@@ -74,7 +71,7 @@ export function PlaceDetail({ record, when, buttons, fact, footer, children }: P
       )}
       <RecordPhotos parentKind={kind} parentId={id} />
       {name.length > HEADER_CHARACTERS && <Text variant="strong">{name}</Text>}
-      {description ? <Text selectable>{description}</Text> : null}
+      {record.description ? <Text selectable>{record.description}</Text> : null}
       <ButtonRow>
         {position && <Button icon="directions" label="Directions" onPress={() => go.to('Directions', { kind, id })} />}
         {buttons.map((button) => (

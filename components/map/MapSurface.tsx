@@ -67,7 +67,7 @@ export function MapSurface({ label, aim, start, size, insets, markers, lines, ..
     camera.current = aim({ ...(camera.current ?? start), ...room });
     map.current?.animateToRegion(regionOf({ ...camera.current, ...room }), duration);
     // A map that is already there reports no change of region.
-    if (duration === 0) events.onSettle?.({ ...camera.current, ...room });
+    events.onSettle?.({ ...camera.current, ...room });
   });
   useEffect(() => {
     if (ready) move();
@@ -98,7 +98,8 @@ export function MapSurface({ label, aim, start, size, insets, markers, lines, ..
       showsPointsOfInterests={false}
       onMapReady={() => setReady(true)}
       onRegionChangeComplete={settle}
-      onPanDrag={events.onPan}
+      onTouchMove={events.onPan}
+      onRegionChangeStart={(_, details) => details?.isGesture && events.onPan?.()}
       onPress={({ nativeEvent }) =>
         nativeEvent.action !== 'marker-press' && taps.onGround(fromNative(nativeEvent.coordinate))
       }

@@ -95,6 +95,7 @@ export function MapSurface({ label, aim, start, size, insets, markers, lines, ..
         if (originalEvent.target === target.getCanvas()) latest().onPress?.(fromLibre(lngLat));
       });
       made?.on('contextmenu', ({ lngLat }) => latest().onLongPress?.(fromLibre(lngLat)));
+      made?.on('render', ({ target }) => (target.getContainer().ariaBusy = String(!target.loaded())));
       made?.on('dragstart', () => latest().onPan?.());
       made?.on('moveend', ({ target }) => latest().onSettle?.(viewportOf(target)));
       setMap(made);

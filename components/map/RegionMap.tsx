@@ -41,7 +41,7 @@ export function RegionMap({ kinds, chosen, onChoose, onSpread, ...canvas }: Prop
     newCampAt && markerOfNewCamp(newCampAt),
   ].filter((marker) => !!marker);
   const resting = groups
-    .map(({ place, ...group }): MapMarker =>
+    .map(({ place, group }): MapMarker =>
       place
         ? { ...markerOfPlace(place, group), onPress: () => onChoose(place) }
         : { ...markerOfGroup(group), onPress: () => openCluster(group.pins()) },

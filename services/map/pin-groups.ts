@@ -42,11 +42,15 @@ function cluster(patches: Patch[], zoom: number): PinGroup[] {
 
   return clusters.getClusters([-180, -90, 180, 90], zoom).map(({ properties }) => {
     const { count, latSum, lngSum } = 'patch' in properties ? properties.patch : properties;
-    const pins = () =>
-      'patch' in properties
-        ? properties.patch.pins()
-        : clusters.getLeaves(properties.cluster_id, Infinity).flatMap((leaf) => leaf.properties.patch.pins());
-    return { count, lat: latSum / count, lng: lngSum / count, pins };
+    return {
+      count,
+      lat: latSum / count,
+      lng: lngSum / count,
+      pins() {
+        if ('patch' in properties) return properties.patch.pins();
+        return clusters.getLeaves(properties.cluster_id, Infinity).flatMap((leaf) => leaf.properties.patch.pins());
+      },
+    };
   });
 }
 
@@ -54,15 +58,15 @@ function cluster(patches: Patch[], zoom: number): PinGroup[] {
  * Clusters only what is in view, at only its zoom. A supercluster index cannot be changed, so one of the whole region
  * would have to be built again whenever anyone is seen somewhere new.
  */
-export function groupsIn(trees: readonly PinTree[], viewport: Viewport, zoom = stepOf(viewport.zoom)): PinGroup[] {
+export function groupsIn(tree: PinTree, viewport: Viewport, zoom = stepOf(viewport.zoom)): PinGroup[] {
   const bounds = boundsOf(viewport, MAP.margin, 2 * MAP.margin);
-  const patches = trees.flatMap((tree) => tree.patchesIn(bounds, PATCH_POINTS * degreesPerPoint(zoom)));
+  const patches = tree.patchesIn(bounds, PATCH_POINTS * degreesPerPoint(zoom));
   // Clusters grow from the fullest patches, so they keep their places as the map is dragged.
   const groups = cluster(
     patches.sort((a, b) => b.count - a.count),
     zoom,
   );
-  return groups.length > MAP.mostGroups ? groupsIn(trees, viewport, zoom - 1) : groups;
+  return groups.length > MAP.mostGroups ? groupsIn(tree, viewport, zoom - 1) : groups;
 }
 
 /** Whether going closer could draw these pins apart. */

@@ -13,7 +13,6 @@ export type Mapped = Local<Client | Encampment | Incident>;
 /** What a client, a camp and an incident have in common on a pin, a card, a row and a detail screen. */
 export interface Place extends Local<PinKey> {
   name: string;
-  description: string;
   /** Its kind, or an incident's type. */
   label: string;
   /** An incident type's icon comes from the server, so this version may not know it. */
@@ -30,46 +29,35 @@ export interface Place extends Local<PinKey> {
 
 export const positionOf = (record: Mapped | undefined) => (record && 'lastSeen' in record ? record.lastSeen : record);
 
-export function placeOf(record: Mapped, types: readonly IncidentType[]): Place {
-  const { id, description, sync, createdAt } = record;
-  const own = { id, description, sync };
+function particulars(record: Mapped, types: readonly IncidentType[]) {
   if ('lastSeen' in record) {
-    const { lastSeen, photoKeys } = record;
-    return {
-      ...KIND_LOOKS.clients,
-      ...own,
-      kind: 'clients',
-      name: clientName(record),
-      position: lastSeen,
-      photos: photoKeys.length,
-      news: lastSeen ? { verb: 'seen', at: lastSeen.at } : { verb: 'added', at: createdAt },
-    };
+    const news = record.lastSeen ? { verb: 'seen', at: record.lastSeen.at } : { verb: 'added', at: record.createdAt };
+    return { kind: 'clients', news } as const;
   }
-  const site = {
-    ...own,
-    name: record.name,
-    position: record,
-    accuracy: record.accuracy,
-    photos: record.mediaKeys.length,
-  };
   if ('typeId' in record) {
-    const { label, icon } = types.find((type) => type.id === record.typeId) ?? KIND_LOOKS.incidents;
-    return {
-      ...KIND_LOOKS.incidents,
-      ...site,
-      kind: 'incidents',
-      label,
-      icon,
-      news: { verb: 'reported', at: createdAt },
-    };
+    const type = types.find(({ id }) => id === record.typeId);
+    return { kind: 'incidents', type, news: { verb: 'reported', at: record.createdAt } } as const;
   }
-  const { status, statusAt, updatedAt } = record;
+  const at = Math.max(record.createdAt, record.statusAt, record.updatedAt);
+  return { kind: 'encampments', status: record.status, news: { verb: 'updated', at } } as const;
+}
+
+export function placeOf(record: Mapped, types: readonly IncidentType[]): Place {
+  const { kind, news, type, status } = particulars(record, types);
+  const { label, icon } = type ?? KIND_LOOKS[kind];
+  const isClient = 'lastSeen' in record;
   return {
-    ...KIND_LOOKS.encampments,
-    ...site,
-    kind: 'encampments',
+    kind,
+    id: record.id,
+    name: isClient ? clientName(record) : record.name,
+    label,
+    icon,
+    tone: (status ? CAMP_LOOKS[status] : KIND_LOOKS[kind]).tone,
+    position: positionOf(record) ?? null,
+    accuracy: isClient ? undefined : record.accuracy,
     status,
-    tone: CAMP_LOOKS[status].tone,
-    news: { verb: 'updated', at: Math.max(createdAt, statusAt, updatedAt) },
+    photos: (isClient ? record.photoKeys : record.mediaKeys).length,
+    news,
+    sync: record.sync,
   };
 }

@@ -1,7 +1,7 @@
 import { spot, TOWN_CENTRE } from '@/dev/sample/town';
 import { LOGINS } from '@/dev/logins';
 import { button, cutServer, field, shown } from '@/tests/support/browser';
-import { ground, locationDot } from '@/tests/support/map';
+import { ground, locationDot, mapDrawn } from '@/tests/support/map';
 import { addCamp, addIncident } from '@/tests/support/records';
 import { freshRegion, TEAM } from '@/tests/support/region';
 import type { Tour } from '@/tests/support/tours';
@@ -9,9 +9,10 @@ import type { Tour } from '@/tests/support/tours';
 const LONG_NAME = 'The long row of tents behind the old Millrace Co-operative Creamery loading dock';
 
 async function livedIn({ phone, see }) {
-  const page = await phone(LOGINS.worker);
+  const page = await phone(LOGINS.coordinator);
   await button(page, /^Client: Rosa/).waitFor();
   await locationDot(page).waitFor();
+  await mapDrawn(page);
   await see(page, 'map');
 
   await button(page, /^Client: Rosa/).click();
@@ -35,6 +36,7 @@ async function livedIn({ phone, see }) {
 
   await button(page, 'Show on map').click();
   await button(page, 'Open').waitFor();
+  await mapDrawn(page);
   await see(page, 'preview');
 
   await button(page, 'List of places').click();
@@ -48,6 +50,7 @@ async function livedIn({ phone, see }) {
   await see(page, 'incident-types');
   await button(page, 'Overdose').click();
   await shown(page, 'Low accuracy').waitFor();
+  await mapDrawn(page);
   await see(page, 'incident-form');
   await page.close();
 }
@@ -81,6 +84,7 @@ async function hardGoing({ phone, see }) {
   await button(page, 'Type coordinates').click();
   await button(page, 'Save encampment').click();
   await shown(page, 'Place the pin on the map').waitFor();
+  await mapDrawn(page);
   await see(page, 'camp-form-refused');
 }
 

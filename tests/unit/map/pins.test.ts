@@ -12,8 +12,18 @@ import { seeded } from '@/tests/support/random';
 const view = (zoom, centre = TOWN_CENTRE, size = { width: 390, height: 690 }) => ({ centre, zoom, ...size });
 const idsIn = (groups) => groups.flatMap((group) => group.pins().map(({ id }) => id));
 
+function movableTree() {
+  const [tree, pins] = [new PinTree(), new Map()];
+  function set(id, position) {
+    if (pins.get(id)) tree.tally(pins.get(id), -1);
+    pins.set(id, position && { kind: 'clients', id, ...position });
+    if (position) tree.tally(pins.get(id));
+  }
+  return Object.assign(tree, { set });
+}
+
 function scattered(count, reach, { next } = seeded(count)) {
-  const tree = new PinTree('clients');
+  const tree = movableTree();
   for (let id = 0; id < count; id++) tree.set(`${id}`, spot((next() - 0.5) * reach, (next() - 0.5) * reach));
   return tree;
 }
@@ -21,7 +31,7 @@ function scattered(count, reach, { next } = seeded(count)) {
 test('through any additions, moves and removals, each pin in view is in exactly one marker', () => {
   const { next, below } = seeded('changes');
   const somewhere = () => spot((next() - next()) * 9_000, (next() - next()) * 9_000);
-  const tree = new PinTree('clients');
+  const tree = movableTree();
   const truth = new Map();
 
   for (let round = 0; round < 80; round++) {
@@ -35,7 +45,7 @@ test('through any additions, moves and removals, each pin in view is in exactly 
     const inView = [...truth].filter(
       ([, at]) => at && at.lng > west && at.lng < east && at.lat > south && at.lat < north,
     );
-    const groups = groupsIn([tree], viewport);
+    const groups = groupsIn(tree, viewport);
     const drawn = new Set(idsIn(groups));
 
     expect(sumBy(groups, ({ count }) => count)).toBe(drawn.size);
@@ -51,21 +61,21 @@ test.each([
   const tree = scattered(30_000, 12_000);
   const counts = [];
   for (let zoom = ZOOM.widest; zoom <= 21; zoom += 0.5)
-    counts.push(groupsIn([tree], view(zoom, TOWN_CENTRE, size)).length);
+    counts.push(groupsIn(tree, view(zoom, TOWN_CENTRE, size)).length);
   expect(Math.max(...counts)).toBeLessThanOrEqual(MAP.mostGroups);
   expect(Math.max(...counts)).toBeGreaterThan(40);
 });
 
 test('records on one spot stay one marker at any zoom, and it lists them all', () => {
-  const tree = new PinTree('clients');
+  const tree = movableTree();
   for (const id of ['a', 'b', 'c']) tree.set(id, TOWN_CENTRE);
-  const [group, ...others] = groupsIn([tree], view(21));
+  const [group, ...others] = groupsIn(tree, view(21));
   expect(others).toEqual([]);
   expect(idsIn([group])).toEqual(['a', 'b', 'c']);
   expect(canSpread(group.pins(), view(12))).toBe(false);
 
   tree.set('c', spot(60, 0));
-  expect(canSpread(groupsIn([tree], view(12))[0].pins(), view(12))).toBe(true);
+  expect(canSpread(groupsIn(tree, view(12))[0].pins(), view(12))).toBe(true);
 });
 
 test.each([
@@ -74,9 +84,9 @@ test.each([
   { lat: 51.5, lng: -0.0001 },
   { lat: 71.29, lng: -180 },
 ])('a pin at $lat, $lng is found', (position) => {
-  const tree = new PinTree('incidents');
+  const tree = movableTree();
   tree.set('one', position);
-  for (const zoom of [3, 16]) expect(idsIn(groupsIn([tree], view(zoom, position)))).toEqual(['one']);
+  for (const zoom of [3, 16]) expect(idsIn(groupsIn(tree, view(zoom, position)))).toEqual(['one']);
 });
 
 test('the index follows the store, and shows only the kinds asked for', () => {
@@ -105,6 +115,7 @@ test('the index follows the store, and shows only the kinds asked for', () => {
   expect(places(['clients'])).toEqual(['Rosa client']);
   expect(places([])).toEqual([]);
 
+  expect(places()).toHaveLength(2);
   put('clients', 'rosa', null);
   expect(places()).toEqual(['Camp muted']);
 });
