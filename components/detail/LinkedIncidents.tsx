@@ -6,8 +6,15 @@ import { useGo } from '@/hooks/use-go';
 import { useRecords } from '@/hooks/use-records';
 import { ShortList } from './ShortList';
 
+interface Props {
+  clientId?: string;
+  encampmentId?: string;
+  /** How many to show before more are asked for. */
+  first?: number;
+}
+
 /** The incidents linked to a client or a camp, newest first. With none, it draws nothing. */
-export function LinkedIncidents({ clientId, encampmentId }: { clientId?: string; encampmentId?: string }) {
+export function LinkedIncidents({ clientId, encampmentId, first = 3 }: Props) {
   const go = useGo();
   const linked = useRecords('incidents').filter((incident) =>
     clientId ? incident.clientIds.includes(clientId) : incident.encampmentId === encampmentId,
@@ -18,7 +25,7 @@ export function LinkedIncidents({ clientId, encampmentId }: { clientId?: string;
       <Section title="Linked incidents" aside={linked.length} />
       <ShortList
         items={orderBy(linked, ['createdAt'], ['desc'])}
-        first={3}
+        first={first}
         renderItem={({ id }) => (
           <PlaceRow key={id} kind="incidents" id={id} onPress={() => go.toRecord('incidents', id)} />
         )}
