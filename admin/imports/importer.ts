@@ -1,5 +1,5 @@
 import { countBy, identity, sortBy } from 'es-toolkit';
-import { columns, refuse, say, type Outcome } from '@/admin/cli/output';
+import { columns, say, type Outcome } from '@/admin/cli/output';
 import type { Target, TargetOptions } from '@/admin/cli/target';
 import type { Layout } from '@/admin/table/header';
 import { readTable, type Problem, type Table, type TableOptions } from '@/admin/table/table';

@@ -132,7 +132,7 @@ describe('in a region with one bed taken', () => {
     const list = (mark) => ['Name,Beds,Address,DV', 'Church,8,1 Elm St,', `Church,9,2 Oak St,${mark}`];
     await importing('inventory', ...list(''));
     await importing('inventory', ...list('yes'));
-    expect(await beds()).toEqual({ 'Church (1 Elm St)': 8, Church: 9 });
+    expect(await beds()).toEqual({ 'Quay House': 5, 'Church (1 Elm St)': 8, Church: 9 });
     expect(JSON.stringify(await allStored('inventory'))).not.toMatch('Oak');
   });
 
