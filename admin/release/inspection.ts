@@ -9,7 +9,8 @@ const FORBIDDEN = {
   // `.test` is reserved, so no real address ends in it.
   'a test login': /@[\w.-]+\.test\b(?![(.])/,
   'an emulator address': new RegExp(String.raw`(localhost|127\.0\.0\.1|10\.0\.2\.2)['"]?[:,] ?(${PORTS.join('|')})\b`),
-  'an emulator project': /['"`/]demo-[a-z][\w-]+/,
+  // Firebase's own SDK carries the words "demo-project".
+  'an emulator project': /['"`/]demo-(?!project\b)[a-z][\w-]+/,
 };
 
 const contraband = (text: string, where: string) =>

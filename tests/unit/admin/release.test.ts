@@ -92,7 +92,7 @@ test.each([
 ])('a release fails with %s', async (message, code, source, settings) => {
   const folder = scratchPath();
   mkdirSync(folder);
-  writeFileSync(`${folder}/index.js`, code);
+  writeFileSync(`${folder}/index.js`, `id || 'demo-project'; ${code}`);
   writeFileSync(`${folder}/index.js.map`, JSON.stringify({ sources: ['/node_modules/a/dev/b.js', source] }));
   await expect(inspectRelease(folder, settings)).rejects.toThrow(new RegExp(`^.*\n.*${message}.*$`));
 });
