@@ -1,6 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
-import { AccountActions } from '@/components/dashboard/AccountActions';
 import { EndingNext } from '@/components/dashboard/EndingNext';
 import { FilterChips } from '@/components/dashboard/FilterChips';
 import { HeaderCard } from '@/components/dashboard/HeaderCard';
@@ -42,7 +41,6 @@ export function DashboardScreen() {
     <>
       <HeaderCard />
       <Tiles onBedsFree={() => list.setFilters({ ...NO_FILTERS, hasSpace: true, kind: 'shelter_bed' })} />
-      <AccountActions />
       <EndingNext />
       <Stack gap="hair">
         <InventoryHeading list={list} />

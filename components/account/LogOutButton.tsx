@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StripButton } from '@/components/dashboard/StripButton';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { useSession } from '@/context/session';
@@ -73,9 +74,7 @@ export function LogOutButton() {
 
   return (
     <>
-      <Button
-        variant="outlined"
-        tone="bad"
+      <StripButton
         icon="logout"
         label="Log out"
         busy={busy}

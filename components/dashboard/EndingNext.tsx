@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ReservationSheet } from '@/components/placement/ReservationSheet';
 import { Button } from '@/components/ui/Button';
-import { Inline } from '@/components/ui/Layout';
+import { Inline, Stack } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -47,17 +47,17 @@ export function EndingNext() {
   return (
     <>
       {stays.length > 0 && (
-        <>
-          <Section title="Your placements" aside="Ending next" />
-          <Shelf>
-            {endingFirst(stays)
-              .slice(0, count)
-              .map((stay) => (
-                <StayCard key={stay.id} {...stay} onPress={() => setOpenId(stay.id)} />
-              ))}
-            {stays.length > count && <Button variant="plain" label="Show more" onPress={() => setCount(count * 2)} />}
-          </Shelf>
-        </>
+        <Shelf>
+          <Stack style={styles.heading}>
+            <Section title={'Your\nplacements'} />
+          </Stack>
+          {endingFirst(stays)
+            .slice(0, count)
+            .map((stay) => (
+              <StayCard key={stay.id} {...stay} onPress={() => setOpenId(stay.id)} />
+            ))}
+          {stays.length > count && <Button variant="plain" label="Show more" onPress={() => setCount(count * 2)} />}
+        </Shelf>
       )}
       {openId && <ReservationSheet reservationId={openId} onClose={() => setOpenId(null)} />}
     </>
@@ -65,6 +65,7 @@ export function EndingNext() {
 }
 
 const styles = StyleSheet.create({
+  heading: { justifyContent: 'center', paddingRight: SPACE.hair, paddingBottom: SPACE.small },
   card: {
     maxWidth: 260,
     paddingVertical: SPACE.small,

@@ -1,16 +1,18 @@
 import { upperFirst } from 'es-toolkit';
 import Constants from 'expo-constants';
 import { StyleSheet } from 'react-native';
+import { LogOutButton } from '@/components/account/LogOutButton';
 import { Badge } from '@/components/ui/Badge';
 import { Inline, Stack } from '@/components/ui/Layout';
 import { Mark } from '@/components/ui/Mark';
 import { Text } from '@/components/ui/Text';
-import { floating, RADIUS, SPACE } from '@/constants/theme';
+import { floating, RADIUS, SPACE, tint } from '@/constants/theme';
 import { greeting } from '@/domain/inventory/overview';
 import { useAccount } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { usePalette } from '@/hooks/use-palette';
+import { SupportButton } from './SupportButton';
 
 export function HeaderCard() {
   const palette = usePalette();
@@ -36,11 +38,23 @@ export function HeaderCard() {
           {user.displayName} · Version {Constants.expoConfig?.version}
         </Text>
       </Inline>
+      <Inline wrap gap="none" style={[styles.strip, { backgroundColor: tint(palette.scrim, 0.25) }]}>
+        <SupportButton />
+        <LogOutButton />
+      </Inline>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADIUS.header, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.large },
+  card: { borderRadius: RADIUS.header, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.large },
+  strip: {
+    justifyContent: 'space-between',
+    marginTop: SPACE.hair,
+    marginHorizontal: -SPACE.gutter,
+    borderBottomLeftRadius: RADIUS.header,
+    borderBottomRightRadius: RADIUS.header,
+    overflow: 'hidden',
+  },
   overline: { textTransform: 'uppercase', letterSpacing: 0.8 },
 });

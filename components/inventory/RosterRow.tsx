@@ -1,11 +1,11 @@
-import { StyleSheet } from 'react-native';
 import { ReservationRow } from '@/components/placement/ReservationRow';
-import { Button } from '@/components/ui/Button';
+import { Badge } from '@/components/ui/Badge';
+import { IconButton } from '@/components/ui/IconButton';
+import { Inline } from '@/components/ui/Layout';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { KIND_LOOKS } from '@/constants/icons';
 import { ARRIVAL_LOOKS } from '@/constants/placement';
-import { SPACE } from '@/constants/theme';
 import type { RosterLine } from '@/domain/inventory/roster';
 import { expectedWords } from '@/domain/stay-words';
 import { useReading } from '@/hooks/placement/use-reading';
@@ -26,22 +26,19 @@ function DueRow({ id, name, reservation, item, arrival, withShelter, onOpen }: P
       detail={withShelter ? item.name : undefined}
       onPress={() => onOpen(id)}
       action={
-        <Button
+        <IconButton
           variant="outlined"
-          label={busy ? '' : 'Mark\narrived'}
-          aria-label={`Mark arrived: ${name}`}
-          busy={Boolean(busy)}
+          icon="account-check"
+          label={`Mark ${name} arrived`}
+          disabled={Boolean(busy)}
           onPress={markArrived}
-          style={styles.mark}
         />
       }
     >
-      <Text variant="secondary">
-        <Text variant="label" colour={tone}>
-          {label}
-        </Text>
-        {` · ${arrival === 'overdue' ? 'due ' : ''}${expectedWords(reservation, item, reading)}`}
-      </Text>
+      <Inline wrap style={{ rowGap: 2 }}>
+        <Badge label={label} tone={tone} />
+        <Text variant="secondary">Due {expectedWords(reservation, item, reading)}</Text>
+      </Inline>
       {refusal && (
         <Text role="alert" variant="label" colour="bad">
           {refusal.message}
@@ -57,7 +54,3 @@ export const RosterRow = (props: Props) =>
   ) : (
     <DueRow {...props} />
   );
-
-const styles = StyleSheet.create({
-  mark: { minWidth: 68, gap: 0, paddingVertical: 2, paddingHorizontal: SPACE.small },
-});

@@ -84,7 +84,7 @@ test('dashboard: counts are live on two phones, and turn over at check-out', asy
     await travelTo(at('Tue 00:30'), worker);
     await button(worker, '3 Due to arrive').click();
     await expect(shown(worker, '3 overdue')).toBeVisible();
-    await button(worker, 'Mark arrived: Rosa').click();
+    await button(worker, 'Mark Rosa arrived').click();
     await expect(shown(worker, '2 overdue')).toBeVisible();
     await button(worker, 'Back').click();
     await workerSees('16 Beds free', '2 Due to arrive');

@@ -1,4 +1,3 @@
-import { daily } from '@/dev/sample/shelters';
 import { button, cutServer, expect, field, openTab, shown, test, travelTo } from '@/tests/support/browser';
 import { addStay } from '@/tests/support/inventory';
 import { allStored, freshRegion, stored, TEAM } from '@/tests/support/region';
@@ -144,7 +143,7 @@ test('inventory: the roster puts the overdue first, and a worker marks an arriva
   await expect(roster).toHaveText(asItBegan);
   await expect(button(page, /^(Edit|Change capacity)$/)).toHaveCount(0);
 
-  await button(page, 'Mark arrived: Zora').click();
+  await button(page, 'Mark Zora arrived').click();
   await expect(roster).toHaveText([/Marcus/, /Abe/, /Zora.*Arrived/]);
   await button(page, 'Undo').click();
   await expect(roster).toHaveText(asItBegan);

@@ -114,10 +114,10 @@ test('a roster of 500 draws a screenful, finds a name, and marks an arrival only
 
   fireEvent.changeText(screen.getByLabelText('Find a name'), 'zor');
   await setOnline(false);
-  await press('Mark arrived: Zora');
+  await press('Mark Zora arrived');
   expect(await screen.findByText('Connect to continue')).toBeOnTheScreen();
   await setOnline(true);
-  await press('Mark arrived: Zora');
+  await press('Mark Zora arrived');
   await screen.findByText('Marked as arrived');
   expect(region.get('reservations', id).arrivedAt).toEqual(expect.any(Number));
 });

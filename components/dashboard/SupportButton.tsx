@@ -2,15 +2,14 @@ import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
-import { LogOutButton } from '@/components/account/LogOutButton';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { Inline, Stack } from '@/components/ui/Layout';
 import { useToast } from '@/context/toast';
 import { useAccount } from '@/hooks/use-account';
 import { useTask } from '@/hooks/use-task';
+import { StripButton } from './StripButton';
 
-function SupportButton() {
+export function SupportButton() {
   const toast = useToast();
   const { name, supportContact } = useAccount().environment;
   const [noMailApp, setNoMailApp] = useState(false);
@@ -24,7 +23,7 @@ function SupportButton() {
   });
   return (
     <>
-      <Button variant="outlined" icon="email-outline" label="Contact support" onPress={compose} />
+      <StripButton icon="email-outline" label="Contact support" onPress={compose} />
       {noMailApp && (
         <Dialog
           icon="email-outline"
@@ -39,14 +38,3 @@ function SupportButton() {
     </>
   );
 }
-
-export const AccountActions = () => (
-  <Inline wrap>
-    <Stack style={{ flexGrow: 1 }}>
-      <SupportButton />
-    </Stack>
-    <Stack style={{ flexGrow: 1 }}>
-      <LogOutButton />
-    </Stack>
-  </Inline>
-);
