@@ -59,7 +59,7 @@ export function ClientScreen({ route: { params }, navigation }: ScreenProps<'Cli
           header={
             <>
               <ProfileHeader client={client} />
-              <LinkedIncidents clientId={client.id} />
+              <LinkedIncidents clientId={client.id} first={1} />
               <Segments options={OPTIONS} value={open} onChange={(tab) => navigation.setParams({ tab })} />
             </>
           }
