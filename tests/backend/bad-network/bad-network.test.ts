@@ -60,7 +60,7 @@ async function expectEachSaveOnce(phones, { saved, edits }) {
       [
         ...['clients', 'encampments', 'notes', 'encounters'].flatMap((kind) => store[kind].all().map(({ id }) => id)),
         ...store.encampments.all().flatMap(({ mediaKeys }) => mediaKeys),
-        ...threadOf(store.messages.all(), 'UTC').map(({ message }) => message.text),
+        ...threadOf(store.messages.all()).map(({ text }) => text),
       ],
       String,
     );
