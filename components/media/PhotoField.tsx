@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Dialog } from '@/components/ui/Dialog';
 import { Icon } from '@/components/ui/Icon';
@@ -13,6 +14,7 @@ import { usePalette } from '@/hooks/use-palette';
 import { AddPhotoButton } from './AddPhotoButton';
 import { AddPhotoSheet } from './AddPhotoSheet';
 import { PHOTO_PROMPTS } from './prompts';
+import { RemovePhotosDialog } from './RemovePhotosDialog';
 import { Thumbnail } from './Thumbnail';
 
 interface Props extends FormPhotos {
@@ -25,6 +27,7 @@ interface Props extends FormPhotos {
 export function PhotoField({ parentKind, value, onChange, max, label }: Props) {
   const most = max ?? LIMITS.photosAtOnce;
   const { picker, remove } = useFormPhotos({ value, onChange }, most);
+  const [removing, setRemoving] = useState<string[] | null>(null);
   const { scrim, primary } = usePalette();
   return (
     <Labelled label={label ?? (most > 1 ? 'Photos' : 'Photo')} aside="Optional">
@@ -33,7 +36,11 @@ export function PhotoField({ parentKind, value, onChange, max, label }: Props) {
           {value.map(({ key }, index) => (
             <View key={key}>
               <Thumbnail photoKey={key} size={111} />
-              <Touchable aria-label={`Remove photo ${index + 1}`} onPress={() => remove(key)} style={styles.remove}>
+              <Touchable
+                aria-label={`Remove photo ${index + 1}`}
+                onPress={() => setRemoving([key])}
+                style={styles.remove}
+              >
                 <View style={[styles.cross, { backgroundColor: tint(scrim, 0.7) }]}>
                   <Icon name="close" size={18} colour="onHeader" />
                 </View>
@@ -48,6 +55,7 @@ export function PhotoField({ parentKind, value, onChange, max, label }: Props) {
         </Inline>
       )}
       {picker.sheet && <AddPhotoSheet picker={picker} parentKind={parentKind} />}
+      {removing && <RemovePhotosDialog keys={removing} remove={remove} onClose={() => setRemoving(null)} />}
       {/* It covers the form, which must not be saved without these photos. */}
       {picker.preparing > 0 && (
         <Dialog title={`Preparing ${counted(picker.preparing, 'photo')}`}>

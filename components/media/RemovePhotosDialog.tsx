@@ -5,10 +5,17 @@ import { useWorkspace } from '@/context/session';
 import { useTask } from '@/hooks/use-task';
 import { removePhoto } from '@/services/media/removal';
 
-export function RemovePhotosDialog({ keys, onClose }: { keys: string[]; onClose(): void }) {
+interface Props {
+  keys: string[];
+  onClose(): void;
+  /** For photos that a form holds, which have no record yet. */
+  remove?(key: string): void;
+}
+
+export function RemovePhotosDialog({ keys, onClose, remove }: Props) {
   const workspace = useWorkspace();
   const { run, busy, error } = useTask(
-    () => Promise.all(keys.map((key) => removePhoto(workspace, key))).then(onClose),
+    () => Promise.all(keys.map(remove ?? ((key) => removePhoto(workspace, key)))).then(onClose),
     { inline: true },
   );
   const [these, photos] = keys.length > 1 ? [`these ${keys.length}`, 'photos'] : ['this', 'photo'];

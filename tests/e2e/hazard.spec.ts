@@ -63,6 +63,9 @@ test('hazard: a report from an incident waits for its photo, and can go without 
   await button(page, 'Report hazard').click();
   await chooseHazard(page, 'Needles', 'Sharps Team');
   await addPhotos(page, await markedPhoto());
+  await button(page, 'Remove photo 1').click();
+  await button(page, 'Remove photo').click();
+  await addPhotos(page, await markedPhoto());
   await button(page, 'Remove photo 1').waitFor();
   await button(page, 'Preview report').click();
   await button(page, 'Send').click();
