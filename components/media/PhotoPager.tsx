@@ -48,7 +48,7 @@ export function PhotoPager({ album: { photos, index, show }, locked, children }:
         onConfigurePanGesture={sidewaysOnly}
         onSnapToItem={(landed) => landed !== index && show(landed)}
         renderItem={(slide) => children(slide.item, slide.index === index)}
-        style={{ height: height ?? '100%' }}
+        style={{ width: '100%', height: height ?? '100%' }}
       />
     </View>
   );
