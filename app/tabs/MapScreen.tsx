@@ -17,6 +17,9 @@ import { useAccount } from '@/hooks/use-account';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import { usePosition } from '@/hooks/use-position';
 
+// About how far the sheet for a new camp rises above the tab bar.
+const CAMP_SHEET_RISE = 320;
+
 function LiveMap({ inFront }: { inFront: boolean }) {
   const top = useSafeAreaInsets().top + SPACE.medium;
   const bottom = useBottomClearance();
@@ -43,6 +46,7 @@ function LiveMap({ inFront }: { inFront: boolean }) {
         chosen={chosen}
         onChoose={choose}
         onSpread={(pins) => camera.current?.spread(pins)}
+        onNewCamp={(position) => camera.current?.reveal(position, CAMP_SHEET_RISE)}
         onPan={onPan}
       />
       <Stack gap="small" style={[styles.floating, { top }]}>

@@ -10,11 +10,12 @@ import { LocationOff } from './LocationOff';
 
 /** Why the map may be missing something. */
 export function MapNotices() {
+  const palette = usePalette();
   const location = usePosition();
   const { status, retry } = usePinSource();
   const sites = useRecords('encampments').length + useRecords('incidents').length;
   return (
-    <View style={[{ gap: 2, borderRadius: RADIUS.control }, floating(usePalette())]}>
+    <View style={[{ gap: 2, borderRadius: RADIUS.control, backgroundColor: palette.card }, floating(palette)]}>
       <SyncBanner />
       {location.status === 'off' && <LocationOff onPress={location.retry} />}
       {status === 'failed' && <Notice title="Some pins did not load" detail="Tap to retry." onPress={retry} />}

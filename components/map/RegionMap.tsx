@@ -1,9 +1,10 @@
 import { useState, type ComponentProps } from 'react';
 import { OneSpotSheet } from '@/components/places/OneSpotSheet';
 import { NewCampSheet } from '@/components/places/NewCampSheet';
+import { MAP } from '@/constants/map';
 import type { Pin, PinKey, PinKind } from '@/domain/pin-tree';
 import type { Position } from '@/domain/records/fields';
-import type { Viewport } from '@/domain/viewport';
+import { offsetOf, type Viewport } from '@/domain/viewport';
 import { usePinGroups } from '@/hooks/places/use-pin-groups';
 import { lightHaptic } from '@/services/haptics';
 import { canSpread } from '@/services/map/pin-groups';
@@ -17,10 +18,11 @@ interface Props extends ComponentProps<typeof MapCanvas> {
   onChoose(key?: PinKey): void;
   /** A cluster was tapped whose pins a closer view will draw apart. */
   onSpread(pins: Pin[]): void;
+  onNewCamp(position: Position): void;
 }
 
 /** The environment's records as pins, and what a tap on a pin, a cluster or the ground does. */
-export function RegionMap({ kinds, chosen, onChoose, onSpread, ...canvas }: Props) {
+export function RegionMap({ kinds, chosen, onChoose, onSpread, onNewCamp, ...canvas }: Props) {
   const [viewport, setViewport] = useState<Viewport>();
   const [newCampAt, setNewCampAt] = useState<Position>();
   const [crowd, setCrowd] = useState<Pin[]>();
@@ -34,6 +36,13 @@ export function RegionMap({ kinds, chosen, onChoose, onSpread, ...canvas }: Prop
     lightHaptic();
     if (chosen) onChoose();
     setNewCampAt(position);
+    onNewCamp(position);
+  }
+  /** The chosen pin stands in for the marker on its spot, which may be a cluster. */
+  function isUnderChosen({ position }: MapMarker) {
+    if (!viewport || !chosen?.position) return false;
+    const { x, y } = offsetOf({ centre: chosen.position, zoom: viewport.zoom }, position);
+    return Math.hypot(x, y) < MAP.clusterRadius / 2;
   }
 
   const raised = [
@@ -46,7 +55,7 @@ export function RegionMap({ kinds, chosen, onChoose, onSpread, ...canvas }: Prop
         ? { ...markerOfPlace(place, group), onPress: () => onChoose(place) }
         : { ...markerOfGroup(group), onPress: () => openCluster(group.pins()) },
     )
-    .filter(({ id }) => id !== raised[0]?.id);
+    .filter((marker) => !isUnderChosen(marker));
 
   return (
     <>

@@ -16,7 +16,8 @@ const press = async (name) => fireEvent.press(await button(name));
 const map = (label = 'Street map') => screen.getByLabelText(label);
 const at = ({ lat, lng }, more = {}) => ({ nativeEvent: { coordinate: { latitude: lat, longitude: lng }, ...more } });
 const pause = (time) => act(() => delay(time));
-const saved = ({ outbox }, count = 1) => waitFor(() => (expect(outbox.all()).toHaveLength(count), outbox.all().at(-1)));
+const saved = ({ outbox }, count = 1) =>
+  waitFor(() => expect(outbox.all()).toHaveLength(count)).then(() => outbox.all().at(-1));
 
 function open(link = '') {
   const region = bareRegion(RIVER_COUNTY);
