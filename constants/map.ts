@@ -45,8 +45,3 @@ export const CAMP_LOOKS: Record<Encampment['status'], Look> = {
 };
 
 export const DETAIL_OF = { clients: 'ClientDetail', encampments: 'Encampment', incidents: 'Incident' } as const;
-
-export const SITE_PROMPTS = {
-  encampments: { name: 'What the team calls it', description: 'How many tents, and the way in' },
-  incidents: { name: 'A few words, or leave it to the type', description: 'What happened, and what is needed' },
-};

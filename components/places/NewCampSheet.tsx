@@ -2,7 +2,6 @@ import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { SITE_PROMPTS } from '@/constants/map';
 import { useWorkspace } from '@/context/session';
 import { creation } from '@/domain/changes';
 import { coordinates } from '@/domain/format';
@@ -12,6 +11,7 @@ import type { Position } from '@/domain/records/fields';
 import { campWords } from '@/domain/site-forms';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { newId } from '@/services/ids';
+import { SITE_FIELDS } from './site-fields';
 
 interface Props {
   position: Position;
@@ -33,25 +33,10 @@ function NewCampForm({ position, onSaved, onClose }: Props) {
       onSaved(id);
     },
   });
-  const prompts = SITE_PROMPTS.encampments;
   return (
     <>
-      <FormField
-        control={control}
-        name="name"
-        label="Name"
-        placeholder={prompts.name}
-        autoCapitalize="words"
-        limit={LIMITS.name}
-      />
-      <FormField
-        control={control}
-        name="description"
-        label="Description"
-        aside="Optional"
-        placeholder={prompts.description}
-        multiline
-      />
+      <FormField control={control} {...SITE_FIELDS.encampments.name} />
+      <FormField control={control} {...SITE_FIELDS.encampments.description} />
       <Notice title={error} />
       <Button label="Save encampment" busy={busy} onPress={submit} />
     </>

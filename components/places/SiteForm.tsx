@@ -7,9 +7,8 @@ import { PhotoField } from '@/components/media/PhotoField';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { KIND_LOOKS } from '@/constants/icons';
-import { SITE_PROMPTS } from '@/constants/map';
-import { LIMITS } from '@/domain/limits';
 import type { SiteFormState } from '@/hooks/places/use-site-form';
+import { SITE_FIELDS } from './site-fields';
 
 interface Props {
   form: SiteFormState;
@@ -22,7 +21,6 @@ export function SiteForm({ form, children }: Props) {
   const position = bound(useController({ control, name: 'position' }));
   const photos = bound(useController({ control, name: 'photos' }));
   const noun = KIND_LOOKS[kind].label.toLowerCase();
-  const prompts = SITE_PROMPTS[kind];
   return (
     // The map may have scrolled away, so its error is repeated beside the button.
     <FormScreen
@@ -33,21 +31,8 @@ export function SiteForm({ form, children }: Props) {
     >
       {children}
       <PositionPicker label="Position" kind={kind} {...position} />
-      <FormField
-        control={control}
-        name="name"
-        label="Name"
-        placeholder={prompts.name}
-        {...(kind === 'incidents' ? { aside: 'Optional' } : { limit: LIMITS.name, autoCapitalize: 'words' })}
-      />
-      <FormField
-        control={control}
-        name="description"
-        label="Description"
-        aside="Optional"
-        placeholder={prompts.description}
-        multiline
-      />
+      <FormField control={control} {...SITE_FIELDS[kind].name} />
+      <FormField control={control} {...SITE_FIELDS[kind].description} />
       {isNew && <PhotoField parentKind={kind} {...photos} />}
     </FormScreen>
   );
