@@ -10,6 +10,12 @@ interface Entry<T> {
   words: string[];
 }
 
+/** Everyone who has one word in their name. None was seen after `latest`, so a search can often skip them all. */
+interface Bearers<T> {
+  entries: Entry<T>[];
+  latest: number;
+}
+
 /** Closes an indexed word, so that a whole word is one more beginning. */
 const END = ' ';
 /** With fewer letters than these, nearly every name is one typo away. */
@@ -53,35 +59,43 @@ const swapsOf = (word: string) =>
 /** Finds clients by first name or alias: whole words first, then beginnings, then one typo; each by last seen. */
 export class NameIndex<T extends Client = Client> {
   private readonly entries = new Map<string, Entry<T>>();
-  private readonly bearers = new Map<string, Entry<T>[]>();
+  private readonly bearers = new Map<string, Bearers<T>>();
   /** From each beginning to the bearers of every word that begins so. */
-  private readonly beginnings = new SearchableMap<Entry<T>[][]>();
+  private readonly beginnings = new SearchableMap<Bearers<T>[]>();
 
   private bearersOf(word: string) {
     const known = this.bearers.get(word);
     if (known) return known;
-    const bearers: Entry<T>[] = [];
+    const bearers: Bearers<T> = { entries: [], latest: -Infinity };
     this.bearers.set(word, bearers);
     for (let end = 1; end <= word.length; end++) this.beginnings.fetch(word.slice(0, end), () => []).push(bearers);
     return bearers;
   }
 
-  put(client: T) {
-    const held = this.entries.get(client.id);
-    if (held?.client.firstName === client.firstName && held.client.alias === client.alias) {
-      Object.assign(held, { client, seenAt: seenAt(client) });
-      return;
-    }
+  private add(client: T) {
     this.remove(client.id);
     const words = uniq([client.firstName, client.alias].flatMap(readingsOf).flat()).map((word) => word + END);
     const entry = { client, seenAt: seenAt(client), words };
     this.entries.set(client.id, entry);
-    for (const word of words) this.bearersOf(word).push(entry);
+    for (const word of words) this.bearersOf(word).entries.push(entry);
+    return entry;
+  }
+
+  put(client: T) {
+    const held = this.entries.get(client.id);
+    const entry =
+      held?.client.firstName === client.firstName && held.client.alias === client.alias ? held : this.add(client);
+    entry.client = client;
+    entry.seenAt = seenAt(client);
+    for (const word of entry.words) {
+      const bearers = this.bearersOf(word);
+      bearers.latest = Math.max(bearers.latest, entry.seenAt);
+    }
   }
 
   remove(id: string) {
     const entry = this.entries.get(id);
-    if (entry) for (const word of entry.words) pull(this.bearersOf(word), [entry]);
+    if (entry) for (const word of entry.words) pull(this.bearersOf(word).entries, [entry]);
     this.entries.delete(id);
   }
 
@@ -100,11 +114,13 @@ export class NameIndex<T extends Client = Client> {
     const hasAll = (words: string[]) =>
       wanted.every((keys) => keys.some((key) => words.some((w) => w.startsWith(key))));
     for (const group of fewest)
-      for (const bearers of group)
-        for (const { client, seenAt, words } of bearers) {
+      for (const { entries, latest } of group) {
+        if (latest <= best.bar) continue;
+        for (const { client, seenAt, words } of entries) {
           if (seenAt > best.bar && (wanted.length === 1 || hasAll(words)) && accepts(client))
             best.offer(client, seenAt);
         }
+      }
   }
 
   find(typed: string, limit: number, only: (client: T) => boolean = () => true): T[] {

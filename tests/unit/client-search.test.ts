@@ -92,6 +92,7 @@ test('new, renamed, seen and erased clients show in the next answer', () => {
   change('new', { firstName: 'Roy', createdAt: 1 });
   change('c1', { lastSeen: { at: 2 } });
   expect(names('ro')).toEqual(['Robin', 'Roy', 'Rosa']);
+  expect(names('ro', 1)).toEqual(['Robin']);
   change('c0', { firstName: 'Imani' });
   change('c1', null);
   expect([names('ro'), names('ima'), names('')]).toEqual([['Roy'], ['Imani'], ['Roy', 'Imani']]);
