@@ -1,5 +1,5 @@
 import type { Position } from './records/fields';
-import type { Bounds } from './viewport';
+import { degreesPerPoint, type Bounds } from './viewport';
 
 export const PIN_KINDS = ['clients', 'encampments', 'incidents'] as const;
 export type PinKind = (typeof PIN_KINDS)[number];
@@ -65,9 +65,12 @@ export class Patch {
   }
 }
 
+// Pins in a patch this many points across are too close for a marker each, so a view takes them as one.
+const PATCH_POINTS = 40;
+const sideAt = (zoom: number) => PATCH_POINTS * degreesPerPoint(zoom);
 // The largest patches are about 10 km across, which saves quartering the whole world down to one region.
-const ACROSS = 2 ** 12;
-const LARGEST = 360 / ACROSS;
+const LARGEST = sideAt(9);
+const ACROSS = Math.ceil(360 / LARGEST);
 
 /** Pins by place. A change touches only the patches that hold it, and a view only those that it shows. */
 export class PinTree {
@@ -83,8 +86,9 @@ export class PinTree {
     root.tally(pin, by);
   }
 
-  /** Each pin in view is in one of these: alone, or with others in a patch at most `finest` degrees across. */
-  patchesIn(bounds: Bounds, finest: number) {
+  /** Each pin in view is in one of these: alone, or with others that this zoom cannot draw apart. */
+  patchesIn(bounds: Bounds, zoom: number) {
+    const finest = sideAt(zoom);
     const found: Patch[] = [];
     for (const root of this.roots.values()) root.collect(bounds, finest, found);
     return found;

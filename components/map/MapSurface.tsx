@@ -28,10 +28,12 @@ function NativeMarker({ marker, onPress }: { marker: MapMarker; onPress(): void 
   // Google's map photographs a marker on every frame until it is told to stop.
   const look = JSON.stringify([artOf(marker), useScheme()]);
   const [drawn, setDrawn] = useState('');
+  const [laidOut, setLaidOut] = useState(false);
   useEffect(() => {
+    if (!laidOut) return;
     const timer = setTimeout(() => setDrawn(look), MAP.markerDrawing);
     return () => clearTimeout(timer);
-  }, [look]);
+  }, [look, laidOut]);
   return (
     <Marker
       accessible
@@ -42,6 +44,7 @@ function NativeMarker({ marker, onPress }: { marker: MapMarker; onPress(): void 
       centerOffset={{ x: 0, y: shape ? 0 : -boxOf(marker) / 2 }}
       zIndex={layerOf(marker)}
       tracksViewChanges={drawn !== look}
+      onLayout={() => setLaidOut(true)}
       stopPropagation
       onPress={onPress}
       draggable={Boolean(onDrop)}

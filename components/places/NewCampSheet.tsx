@@ -5,7 +5,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useWorkspace } from '@/context/session';
 import { creation } from '@/domain/changes';
 import { coordinates } from '@/domain/format';
-import { LIMITS } from '@/domain/limits';
 import { handPlaced } from '@/domain/placed';
 import type { Position } from '@/domain/records/fields';
 import { campWords } from '@/domain/site-forms';

@@ -2,7 +2,7 @@ import Supercluster from 'supercluster';
 import { MAP, ZOOM } from '@/constants/map';
 import type { Patch, Pin, PinTree } from '@/domain/pin-tree';
 import type { Position } from '@/domain/records/fields';
-import { boundsOf, cameraFitting, degreesPerPoint, type Viewport } from '@/domain/viewport';
+import { boundsOf, cameraFitting, type Viewport } from '@/domain/viewport';
 
 /** What one marker stands for. */
 export interface PinGroup extends Position {
@@ -12,8 +12,6 @@ export interface PinGroup extends Position {
 
 type Tally = Pick<Patch, 'count' | 'latSum' | 'lngSum'>;
 
-// Pins within a patch this many points across would be clustered anyway, so they go to supercluster as one.
-const PATCH_POINTS = 32;
 // A phone's map reports zoom 16 as 15.999.
 const ROUNDING = 0.05;
 
@@ -60,7 +58,7 @@ function cluster(patches: Patch[], zoom: number): PinGroup[] {
  */
 export function groupsIn(tree: PinTree, viewport: Viewport, zoom = stepOf(viewport.zoom)): PinGroup[] {
   const bounds = boundsOf(viewport, MAP.margin, 2 * MAP.margin);
-  const patches = tree.patchesIn(bounds, PATCH_POINTS * degreesPerPoint(zoom));
+  const patches = tree.patchesIn(bounds, zoom);
   // Clusters grow from the fullest patches, so they keep their places as the map is dragged.
   const groups = cluster(
     patches.sort((a, b) => b.count - a.count),

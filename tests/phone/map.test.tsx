@@ -44,6 +44,7 @@ describe('the map', () => {
 
     fireEvent.press(screen.getByRole('checkbox', { name: 'Incidents' }));
     expect(screen.getByLabelText('Encampment: Towpath').props.tracksViewChanges).toBe(true);
+    fireEvent(screen.getByLabelText('Encampment: Towpath'), 'layout');
     await pause(2 * MAP.markerDrawing);
     expect(screen.getByLabelText('Encampment: Towpath').props.tracksViewChanges).toBe(false);
   });
