@@ -29,8 +29,9 @@ function notificationFor({ userId, token }: Recipient, channel: string, { enviro
     message: body,
     priority: 'high',
     sound: 'default',
-    // expo-notifications hands the app what it finds under `body`.
-    data: { body: address },
+    // expo-notifications hands the app what it finds under `body`. Google carries only strings, and not every gorush
+    // turns an object into JSON.
+    data: { body: platform === 'ios' ? address : JSON.stringify(address) },
     // On Android a `topic` would mean a broadcast.
     ...(platform === 'ios'
       ? { platform: 1, topic: process.env.ROOFWARD_IOS_BUNDLE_ID, push_type: 'alert', collapse_id: tag }

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { noop, once } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { ANDROID_CHANNEL, pushAddress } from '@/domain/push';
@@ -17,16 +17,21 @@ const askOnce = once(async () => {
 
 const addressOf = ({ request }: Notifications.Notification) => pushAddress.safeParse(request.content.data).data;
 
+let unregistering: Promise<unknown> | undefined;
+
 export const push: PushReceiver = {
   async register() {
-    await askOnce();
+    // A token fetched while the last user's is being given up would die with it.
+    await Promise.all([askOnce(), unregistering?.catch(noop)]);
     if (!(await Notifications.getPermissionsAsync()).granted) return null;
     const { type, data } = await Notifications.getDevicePushTokenAsync();
     return `${type}:${data}`;
   },
 
-  unregister: () =>
-    Promise.all([Notifications.dismissAllNotificationsAsync(), Notifications.unregisterForNotificationsAsync()]),
+  unregister() {
+    unregistering = Notifications.unregisterForNotificationsAsync();
+    return Promise.all([Notifications.dismissAllNotificationsAsync(), unregistering]);
+  },
 
   onTap(handler) {
     function report(response: Notifications.NotificationResponse | null) {

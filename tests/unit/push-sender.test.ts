@@ -64,12 +64,12 @@ test('each platform gets the request that the relay documents', async () => {
     message: 'Wren wrote.',
     priority: 'high',
     sound: 'default',
-    data: { body: { environmentId: 'north', userId, channel: 'incidents_flood' } },
   });
   expect(received).toEqual([
     {
       ...shared('kofi'),
       platform: 1,
+      data: { body: { environmentId: 'north', userId: 'kofi', channel: 'incidents_flood' } },
       tokens: ['ab12'],
       topic: 'org.example.roofward',
       push_type: 'alert',
@@ -78,6 +78,7 @@ test('each platform gets the request that the relay documents', async () => {
     {
       ...shared('cleo'),
       platform: 2,
+      data: { body: '{"environmentId":"north","userId":"cleo","channel":"incidents_flood"}' },
       tokens: ['cd:34'],
       android: { notification: { channel_id: 'team', tag: 'incidents_flood' } },
     },
