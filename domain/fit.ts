@@ -52,6 +52,8 @@ function ageReason({ minAge, maxAge }: ShelterFacts, { birthYear }: Person, year
 /** How a shelter suits these people, warnings first. What either side has not recorded is never a yes. */
 export function fitOf(facts: ShelterFacts, party: readonly Person[], year: number): Reason[] {
   const has = (need: Need) => party.some(({ needs }) => needs.includes(need));
+  const minors = party.filter(({ birthYear }) => birthYear !== null && year - birthYear < ADULT).length;
+  const withChildren = has('children') || (minors > 0 && minors < party.length);
   const { pets, couples, stepFree, idRequired } = facts;
   const reasons: (Reason | null | false)[] = [
     has('pet') && fromFact(pets, 'Pets', 'No pets'),
@@ -59,7 +61,7 @@ export function fitOf(facts: ShelterFacts, party: readonly Person[], year: numbe
     has('stepFree') && fromFact(stepFree, 'Step-free', 'Not step-free'),
     has('couple') && fromFact(couples, 'Couples', 'No couples'),
     has('noId') && fromFact(idRequired === null ? null : !idRequired, 'No ID needed', 'ID needed', 'ID'),
-    ...party.map((person) => groupReason(facts, person, has('children'))),
+    ...party.map((person) => groupReason(facts, person, withChildren)),
     ...party.map((person) => ageReason(facts, person, year)),
   ];
   // Where one person fits and another does not, the warning is the one kept.

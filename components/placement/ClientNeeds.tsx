@@ -57,7 +57,7 @@ export function ClientNeeds({ client }: { client: Client }) {
         onPress={() => setEditing(true)}
         style={{ borderRadius: RADIUS.control }}
       >
-        <Inline wrap style={{ gap: 6 }}>
+        <Inline gap="hair">
           <NeedBadges needs={client.needs} />
           {noted ? <Icon name="pencil-outline" size={18} colour="muted" /> : <Badge icon="plus" label="Add needs" />}
         </Inline>

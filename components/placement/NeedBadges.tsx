@@ -1,8 +1,15 @@
 import { Badge } from '@/components/ui/Badge';
+import { Inline } from '@/components/ui/Layout';
 import { NEED_LOOKS } from '@/constants/placement';
 import { NEEDS, type Need } from '@/domain/records/people';
 
-/** Goes inside a wrapping row. */
 export function NeedBadges({ needs }: { needs: readonly Need[] }) {
-  return NEEDS.filter((need) => needs.includes(need)).map((need) => <Badge key={need} {...NEED_LOOKS[need]} />);
+  if (needs.length === 0) return null;
+  return (
+    <Inline wrap style={{ gap: 6, flexShrink: 1 }}>
+      {NEEDS.filter((need) => needs.includes(need)).map((need) => (
+        <Badge key={need} {...NEED_LOOKS[need]} />
+      ))}
+    </Inline>
+  );
 }

@@ -50,11 +50,7 @@ export function RequestCard({ request }: { request: Reservation }) {
         </Stack>
         {isStale(request, now) && <Badge {...STALE_LOOK} />}
       </CardHead>
-      {needs.length > 0 && (
-        <Inline wrap style={{ gap: 6 }}>
-          <NeedBadges needs={needs} />
-        </Inline>
-      )}
+      <NeedBadges needs={needs} />
       <Touchable onPress={() => go.toRecord('inventory', item.id)} style={[inset, { gap: SPACE.small }]}>
         <Inline gap="medium">
           <Stack fill gap="none">

@@ -1,5 +1,4 @@
 import { Button } from '@/components/ui/Button';
-import { Inline } from '@/components/ui/Layout';
 import { ListState } from '@/components/ui/ListState';
 import { Sheet } from '@/components/ui/Sheet';
 import { byId } from '@/domain/queries';
@@ -25,11 +24,7 @@ export function ReservationSheet({ reservationId, onClose }: { reservationId: st
 
   return (
     <Sheet title={client ? clientName(client) : 'Placement'} onClose={onClose}>
-      {client && client.needs.length > 0 && (
-        <Inline wrap style={{ gap: 6 }}>
-          <NeedBadges needs={client.needs} />
-        </Inline>
-      )}
+      {client && <NeedBadges needs={client.needs} />}
       {reservation && item ? (
         <ReservationCard reservation={reservation} item={item} onLeave={onClose} />
       ) : (

@@ -8,8 +8,6 @@ import type { Workspace } from '@/services/workspace';
 import { attemptsOf, type Intent } from './attempts';
 import { showResult, type Named } from './show-result';
 
-const offline = () => new Refusal('offline', WORDING.connectToContinue);
-
 const UNCONFIRMED = 'No answer yet, so this may have gone through. You will be told as soon as there is signal.';
 
 /** Waits for as long as a person will, and no longer once the phone is offline. Null means that it gave up. */
@@ -33,13 +31,14 @@ const nextChange = (store: Pick<StoreApi<unknown>, 'subscribe'>) =>
 async function sendClientsFirst(workspace: Workspace, clientIds: (string | undefined)[]) {
   const { outbox, connection } = workspace;
   for (;;) {
-    if (!connection.isOnline()) throw offline();
+    if (!connection.isOnline()) throw new Refusal('offline', WORDING.connectToContinue);
     const queued = outbox.all().filter(({ recordId, baseRev }) => baseRev === 0 && clientIds.includes(recordId));
     if (queued.length === 0) return;
-    if (queued.some(({ state }) => state !== 'waiting')) {
+    const moving =
+      queued.every(({ state }) => state === 'waiting') && (await whileConnected(workspace, nextChange(outbox.entries)));
+    if (!moving && connection.isOnline()) {
       throw new Refusal('unsent', 'A new client could not be sent. Send them first, then place them.');
     }
-    if (!(await whileConnected(workspace, nextChange(outbox.entries)))) throw offline();
   }
 }
 

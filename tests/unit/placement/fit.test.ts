@@ -55,6 +55,11 @@ test('a party is warned of whatever one of them does not fit', () => {
   ]);
 });
 
+test('an adult placed with a child is a family, and a minor alone is not', () => {
+  expect(badges({ serves: ['families'] }, person(['man']), person([], 2022))).toEqual(['yes Families']);
+  expect(badges({ serves: ['families'] }, person([], 2014))).toEqual(['unknown Families only']);
+});
+
 describe('the order of shelters', () => {
   const at = { now: new Date('2030-01-07T22:00Z'), timezone: 'UTC', from: spot(0, 0) };
   const good = { pets: true, hours: daily('17:00', '07:00'), position: spot(0, 100) };
