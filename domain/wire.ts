@@ -15,11 +15,14 @@ export function fromWire<T = Fields>(data: Fields): T {
   }) as T;
 }
 
-/** The reverse: a field named `at` or `…At` is a time. Only `lastSeen` nests one. */
+export const isTime = (name: string, value: unknown): value is number =>
+  typeof value === 'number' && (name === 'at' || name.endsWith('At'));
+
+/** The reverse of `fromWire`. Only `lastSeen` nests a time. */
 export function toWire(data: object): Fields {
   return mapValues(data as Fields, (value, name) => {
     if (name === 'lastSeen' && isPlainObject(value)) return toWire(value);
-    return typeof value === 'number' && (name === 'at' || name.endsWith('At')) ? new Date(value) : value;
+    return isTime(name, value) ? new Date(value) : value;
   });
 }
 

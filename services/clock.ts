@@ -1,7 +1,9 @@
 import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
+import { TIMINGS } from '@/constants/timings';
 import { MINUTE } from '@/domain/local-time';
 import type { Vault } from '@/storage/device-storage';
+import { orGiveUp } from './failures';
 import type { Server } from './server';
 
 const KEY = 'clock-offset';
@@ -13,6 +15,7 @@ export async function openClock(server: Server, vault: Vault) {
   let offset = (await vault.get<number>(KEY)) ?? 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let closed = false;
+  let adjusted = Promise.resolve();
   const now = () => Date.now() + offset;
   /** Moves on the minute, which is as often as hours and free units can turn over. */
   const minute = createStore(() => new Date(now()));
@@ -41,8 +44,12 @@ export async function openClock(server: Server, vault: Vault) {
     /** If it fails, the saved offset stands until the next contact. */
     async adjust() {
       tick();
-      await measure().catch(noop);
+      const measured = measure().catch(noop);
+      adjusted = orGiveUp(measured, TIMINGS.probePatience).catch(noop);
+      await measured;
     },
+    /** The same time, unless it lies ahead of the server's: the phone's clock may have been put forward while offline. */
+    notAhead: (at: number) => adjusted.then(() => Math.min(at, now())),
     close() {
       closed = true;
       tick();

@@ -1,4 +1,5 @@
 import { noop, throttle } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
 import { TIMINGS } from '@/constants/timings';
 import type { Vault } from '@/storage/device-storage';
 
@@ -8,6 +9,7 @@ const FOLDER = 'drafts/';
 export async function openDrafts(vault: Vault) {
   const drafts = new Map(await vault.values<[string, unknown]>(FOLDER));
   const touched = new Set<string>();
+  const changes = createStore(() => ({}));
 
   // On a full disk a draft still lives in memory, and saving the form is what tells the user.
   const write = (key: string) =>
@@ -22,6 +24,7 @@ export async function openDrafts(vault: Vault) {
 
   function remove(key: string) {
     if (drafts.delete(key)) void write(key);
+    changes.setState({});
   }
 
   return {
@@ -30,7 +33,9 @@ export async function openDrafts(vault: Vault) {
       drafts.set(key, value);
       touched.add(key);
       flushSoon();
+      changes.setState({});
     },
+    subscribe: changes.subscribe,
     remove,
     removeAbout(ids: Set<string>) {
       for (const key of drafts.keys()) if (key.split('/').some((part) => ids.has(part))) remove(key);

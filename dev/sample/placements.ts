@@ -54,7 +54,7 @@ export function addPlacements(region: MemoryRegion, now: number) {
       const { reservationId = '' } = region.act(by, asked, 'requestReservation', { clientId, inventoryId });
       const { endDate = '' } = region.act(coordinator, ago(0), 'approveReservation', { reservationId });
       region.act(coordinator, ago(0), 'setLastNight', { reservationId, endDate: addDays(endDate, minutes % 5) });
-      region.act(by, ago(0), 'markArrival', { reservationId });
+      region.act(coordinator, ago(0), 'markArrival', { reservationId });
     }
   }
   for (const { by, waited, ...request } of REQUESTS) region.act(by, ago(waited), 'requestReservation', request);

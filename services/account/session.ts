@@ -47,10 +47,11 @@ export function createSession(backend: Backend, device: Device) {
     const workspace = await openWorkspace(backend, device, account, () => void leave(workspace, { barred: true }));
     // A full disk leaves the older copy, which the next contact corrects.
     workspace.onClose(workspace.account.subscribe((changed) => void vault.set([ACCOUNT, changed]).catch(noop)));
-    workspace.onClose(startDispatcher(workspace));
     void keepPhotosTidy(workspace);
     state.setState({ workspace, barred: false });
     workspace.connect();
+    // Last, so that on each new contact the clock is being checked before anything is sent.
+    workspace.onClose(startDispatcher(workspace));
   }
 
   const leave = (workspace: Workspace, { barred = false, discardUnsent = false }) =>

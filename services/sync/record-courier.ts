@@ -1,9 +1,10 @@
+import { mapValues } from 'es-toolkit';
 import { doc, getDoc, serverTimestamp, writeBatch } from 'firebase/firestore/lite';
 import { activityOf, fieldsWritten, type Entry } from '@/domain/changes';
 import type { Owned } from '@/domain/records/fields';
 import { referencesOf } from '@/domain/references';
 import { Refusal } from '@/domain/refusal';
-import { readRecord, toWire } from '@/domain/wire';
+import { isTime, readRecord, toWire } from '@/domain/wire';
 import { codeOf } from '@/services/failures';
 import type { Workspace } from '@/services/workspace';
 import type { Courier } from './courier';
@@ -13,6 +14,12 @@ const FINAL: unknown[] = ['permission-denied', 'not-found', 'invalid-argument'];
 export const isFinal = (error: unknown) => FINAL.includes(codeOf(error));
 
 export const stamped = (fields: object) => ({ ...toWire(fields), updatedAt: serverTimestamp() });
+
+async function notInTheFuture({ clock }: Workspace, entry: Entry): Promise<Entry> {
+  const at = await clock.notAhead(entry.at);
+  const fields = mapValues(entry.fields, (value, name) => (isTime(name, value) ? Math.min(value, at) : value));
+  return { ...entry, at, fields };
+}
 
 function write(workspace: Workspace, entry: Entry) {
   const db = workspace.server.direct;
@@ -48,8 +55,9 @@ async function tellApart({ server, connection, replica, userId }: Workspace, ent
 export const recordCourier: Courier = {
   lane: 'records',
   async send(workspace, entry) {
+    const dated = await notInTheFuture(workspace, entry);
     try {
-      await workspace.connection.attempt(write(workspace, entry));
+      await workspace.connection.attempt(write(workspace, dated));
     } catch (error) {
       if (!isFinal(error)) throw error;
       await tellApart(workspace, entry);

@@ -55,6 +55,16 @@ test('a lost reply to a create, then a rename, gives one client with the new nam
   expect(await stored('clients', 'lee')).toMatchObject({ firstName: 'Leigh', rev: 2 });
 });
 
+test('a clock put forward while offline dates nothing in the future', async () => {
+  const realNow = Date.now;
+  phone.setSignal('cut');
+  const wrongClock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 9 * HOUR);
+  await phone.workspace.outbox.save(note('one'));
+  phone.setSignal('good');
+  await phone.sent().finally(() => wrongClock.mockRestore());
+  expect((await stored('notes', 'one')).createdAt).toBeLessThanOrEqual(Date.now());
+});
+
 test('500 notes of 5,000 characters are all kept through a restart', async () => {
   phone.setSignal('cut');
   for (const index of range(500)) await phone.workspace.outbox.save(note(`n${index}`, 'é'.repeat(5_000)));
