@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import type { Manner, WatchHeading, WatchPosition } from '@/services/location';
 
 const RECENT = 10_000;
@@ -41,6 +41,12 @@ export const watchPosition: WatchPosition = async (report, manner, signal) => {
     // The watch still starts: on Android it comes to life when the switch is turned on.
     report(null);
     if (manner === 'insist') await openLocationSwitch();
+  }
+
+  // Android's watch just falls silent when the switch is turned off in the shade. `focus` is the shade closing.
+  if (Platform.OS === 'android') {
+    const checkSwitch = async () => (await Location.hasServicesEnabledAsync()) || report(null);
+    endOn(signal, AppState.addEventListener('focus', checkSwitch));
   }
 
   if (!signal.aborted) endOn(signal, await Location.watchPositionAsync(WATCH, onFix, () => report(null)));

@@ -7,7 +7,7 @@ import { metresBetween } from '@/domain/geo';
 import { createTracker } from '@/services/location';
 import { fixAt } from '@/tests/support/routes';
 
-const { gps, requestForegroundPermissionsAsync: prompt } = require('expo-location');
+const { gps, watchPositionAsync, requestForegroundPermissionsAsync: prompt } = require('expo-location');
 
 jest.mock('react-native/Libraries/Utilities/DevSettings', () => ({ default: { addMenuItem: jest.fn() } }));
 
@@ -17,13 +17,14 @@ beforeEach(() => {
   jest.clearAllMocks();
 });
 
+const listenerFor = (name) => AppState.addEventListener.mock.calls.findLast(([event]) => event === name)[1];
+
 async function track(watch = watchPosition) {
-  const listen = jest.spyOn(AppState, 'addEventListener');
   const tracker = createTracker(watch);
   const changed = jest.fn();
   const leave = tracker.subscribe(changed);
   const become = async (...states) => {
-    for (const state of states) listen.mock.lastCall[1](state);
+    for (const state of states) listenerFor('change')(state);
     await delay(0);
   };
   await become();
@@ -86,6 +87,15 @@ test('with the phone’s location switched off, retry leads to the switch', asyn
   expect(open).toHaveBeenCalledTimes(1);
   gps.moveTo(fixAt(0, 0));
   expect(current().status).toBe('on');
+});
+
+test('switching location off without leaving the app drops the last position', async () => {
+  const { become, current } = await track();
+  gps.enabled = false;
+  const notice = Platform.OS === 'android' ? listenerFor('focus') : watchPositionAsync.mock.lastCall[2];
+  notice();
+  await become();
+  expect(current()).toEqual({ status: 'off', here: null });
 });
 
 test('in development a far position lands in the sample town, a near one passes, and denied stays denied', async () => {
