@@ -9,6 +9,9 @@ export const placed = sighting
 
 const LOW_ACCURACY_METRES = 100;
 
+/** A pin this far from the user is worth pointing out. */
+export const NOTABLY_FAR_METRES = 100;
+
 export const hasLowAccuracy = ({ accuracy }: Sighting) => accuracy !== null && accuracy > LOW_ACCURACY_METRES;
 
 export const handPlaced = ({ lat, lng }: Position): Sighting => ({ lat, lng, accuracy: null });

@@ -1,18 +1,22 @@
-import { OwnerOnly } from '@/components/places/OwnerOnly';
+import { OwnRecord } from '@/components/casework/OwnRecord';
 import { SiteForm } from '@/components/places/SiteForm';
 import type { ScreenProps } from '@/constants/routes';
 import { creation, edit } from '@/domain/changes';
+import type { Encampment } from '@/domain/records/places';
 import { useSiteForm } from '@/hooks/places/use-site-form';
 
-function CampForm({ id }: { id?: string }) {
-  const form = useSiteForm('encampments', id, (newId, fields, opened) =>
-    opened ? edit('encampments', opened, fields) : creation('encampments', newId, fields),
+function CampForm({ camp }: { camp?: Encampment }) {
+  const form = useSiteForm('encampments', camp, (id, fields) =>
+    camp ? edit('encampments', camp, fields) : creation('encampments', id, fields),
   );
   return <SiteForm form={form} />;
 }
 
-export const EncampmentFormScreen = ({ route: { params } }: ScreenProps<'EncampmentForm'>) => (
-  <OwnerOnly kind="encampments" id={params?.id}>
-    <CampForm id={params?.id} />
-  </OwnerOnly>
-);
+export const EncampmentFormScreen = ({ route: { params } }: ScreenProps<'EncampmentForm'>) =>
+  params?.id ? (
+    <OwnRecord kind="encampments" id={params.id}>
+      {(camp) => <CampForm camp={camp} />}
+    </OwnRecord>
+  ) : (
+    <CampForm />
+  );

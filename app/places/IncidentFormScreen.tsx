@@ -1,18 +1,22 @@
-import { OwnerOnly } from '@/components/places/OwnerOnly';
+import { OwnRecord } from '@/components/casework/OwnRecord';
 import { SiteForm } from '@/components/places/SiteForm';
 import { TypeField } from '@/components/places/TypeField';
 import type { ScreenProps } from '@/constants/routes';
+import type { Incident } from '@/domain/records/places';
 import { incidentChange } from '@/domain/site-forms';
 import { useSiteForm } from '@/hooks/places/use-site-form';
-import { useRecord, useRecords } from '@/hooks/use-records';
+import { useRecords } from '@/hooks/use-records';
 
 // The type is a param and no part of the draft, so an old draft cannot overrule the card that was just tapped.
-function IncidentForm({ route: { params }, navigation }: ScreenProps<'IncidentForm'>) {
+function IncidentForm({
+  route: { params },
+  navigation,
+  incident,
+}: ScreenProps<'IncidentForm'> & { incident?: Incident }) {
   const types = useRecords('incidentTypes');
-  const saved = useRecord('incidents', params?.id);
-  const typeId = params?.typeId ?? saved?.typeId ?? '';
-  const form = useSiteForm('incidents', params?.id, (id, fields, opened) =>
-    incidentChange(id, { ...fields, typeId }, types, opened),
+  const typeId = params?.typeId ?? incident?.typeId ?? '';
+  const form = useSiteForm('incidents', incident, (id, fields) =>
+    incidentChange(id, { ...fields, typeId }, types, incident),
   );
   return (
     <SiteForm form={form}>
@@ -21,8 +25,11 @@ function IncidentForm({ route: { params }, navigation }: ScreenProps<'IncidentFo
   );
 }
 
-export const IncidentFormScreen = (props: ScreenProps<'IncidentForm'>) => (
-  <OwnerOnly kind="incidents" id={props.route.params?.id}>
+export const IncidentFormScreen = (props: ScreenProps<'IncidentForm'>) =>
+  props.route.params?.id ? (
+    <OwnRecord kind="incidents" id={props.route.params.id}>
+      {(incident) => <IncidentForm {...props} incident={incident} />}
+    </OwnRecord>
+  ) : (
     <IncidentForm {...props} />
-  </OwnerOnly>
-);
+  );

@@ -10,7 +10,7 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { coordinates } from '@/domain/format';
 import { metresBetween } from '@/domain/geo';
 import { dotted, precision } from '@/domain/place-words';
-import { handPlaced, hasLowAccuracy, sightingOf } from '@/domain/placed';
+import { handPlaced, hasLowAccuracy, NOTABLY_FAR_METRES, sightingOf } from '@/domain/placed';
 import type { Position, Sighting } from '@/domain/records/fields';
 import { useSelfFill } from '@/hooks/places/use-self-fill';
 import { useAccount } from '@/hooks/use-account';
@@ -20,8 +20,6 @@ import { usePosition } from '@/hooks/use-position';
 import { LocationOff } from './LocationOff';
 import { MapCanvas, type MapCamera } from './MapCanvas';
 import { TypedPosition } from './TypedPosition';
-
-const NOTABLY_FAR_METRES = 100;
 
 interface Props {
   label: string;
@@ -54,7 +52,7 @@ export function PositionPicker({ value, onChange, kind = 'clients', byHand, ...l
   const frame = { backgroundColor: palette.card, borderColor: palette[labels.error ? 'bad' : 'muted'] };
   return (
     <Stack gap="small">
-      <Labelled {...labels} hint={value ? 'Tap the map or drag the pin to move it.' : undefined}>
+      <Labelled {...labels} hint={value ? 'Tap the map, or hold the pin and drag it.' : undefined}>
         <View style={[styles.frame, frame]}>
           <View style={styles.map}>
             <MapCanvas

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ScrollView } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline, Stack } from '@/components/ui/Layout';
@@ -27,9 +28,12 @@ export function PhotoFacts({ photo }: { photo: Photo }) {
     <Stack gap="small">
       <Inline gap="none">
         <Stack fill gap="hair" style={{ alignItems: 'flex-start' }}>
-          <Text variant="strong" colour={photo.caption ? 'ink' : 'muted'}>
-            {photo.caption.replace(/\s+/g, ' ') || 'No caption'}
-          </Text>
+          {/* In large type a long caption would leave no room for the photo. */}
+          <ScrollView tabIndex={0} style={{ maxHeight: 104, alignSelf: 'stretch' }}>
+            <Text variant="strong" colour={photo.caption ? 'ink' : 'muted'}>
+              {photo.caption.replace(/\s+/g, ' ') || 'No caption'}
+            </Text>
+          </ScrollView>
           <Text variant="secondary">
             {author} · {format.moment(photo.createdAt)}
           </Text>

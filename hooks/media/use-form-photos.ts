@@ -17,7 +17,9 @@ export interface FormPhotos {
 export function useFormPhotos({ value, onChange }: FormPhotos, max: number) {
   const workspace = useWorkspace();
   const route = useContext(NavigationRouteContext);
-  const draftKey = ['photos', route?.name, ...Object.values(route?.params ?? {}).filter(Boolean)].join('/');
+  // An incident has one draft whatever its type, and its photos must find that draft.
+  const { typeId: _, ...ids }: Record<string, unknown> = { ...route?.params };
+  const draftKey = ['photos', route?.name, ...Object.values(ids).filter(Boolean)].join('/');
   const arrivals = useStore(arrivalsOf(workspace));
 
   const collect = useEffectEvent(() => {

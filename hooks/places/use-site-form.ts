@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useWorkspace } from '@/context/session';
 import type { Change } from '@/domain/changes';
 import { sightingOf } from '@/domain/placed';
@@ -8,20 +7,17 @@ import { photoChanges } from '@/domain/staged-photos';
 import { SCREEN_OF } from '@/constants/routes';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useGo } from '@/hooks/use-go';
-import { useRecord } from '@/hooks/use-records';
 import { newId } from '@/services/ids';
 
-/** `opened` is the record as it was when the form opened, or nothing for a new one. */
-type ToChange<T> = (id: string, fields: FieldsOf<'encampments'>, opened: T | undefined) => Change;
+type ToChange = (id: string, fields: FieldsOf<'encampments'>) => Change;
 
-/** The form of a camp or an incident. A new one is saved with its photos, and then opened. */
-export function useSiteForm<K extends SiteKind>(kind: K, editedId: string | undefined, change: ToChange<Records[K]>) {
+/** The form of a camp or an incident. With none `opened`, a new one is saved with its photos, and then shown. */
+export function useSiteForm(kind: SiteKind, opened: Records[SiteKind] | undefined, change: ToChange) {
   const go = useGo();
   const { outbox } = useWorkspace();
-  const [opened] = useState(useRecord(kind, editedId));
   const form = useDraftForm({
     key: `${kind}/${opened?.id ?? 'new'}`,
-    schema: SITE_FORMS[kind as SiteKind],
+    schema: SITE_FORMS[kind],
     initial: {
       name: opened?.name ?? '',
       description: opened?.description ?? '',
@@ -30,12 +26,12 @@ export function useSiteForm<K extends SiteKind>(kind: K, editedId: string | unde
     },
     async save({ position, photos, ...words }) {
       const id = opened?.id ?? newId();
-      await outbox.save(change(id, { ...words, ...position }, opened), ...photoChanges(photos, kind, id));
+      await outbox.save(change(id, { ...words, ...position }), ...photoChanges(photos, kind, id));
       if (opened) go.back();
-      else go.replace(SCREEN_OF[kind as SiteKind], { id });
+      else go.replace(SCREEN_OF[kind], { id });
     },
   });
-  return { ...form, kind: kind as SiteKind, isNew: !opened };
+  return { ...form, kind, isNew: !opened };
 }
 
 export type SiteFormState = ReturnType<typeof useSiteForm>;

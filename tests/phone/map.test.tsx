@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
 import { gps } from 'expo-location';
 import { Platform } from 'react-native';
+import MapView from 'react-native-maps';
 import { MAP } from '@/constants/map';
 import { LOGINS } from '@/dev/logins';
 import { RIVER_COUNTY } from '@/dev/sample/environments';
@@ -9,6 +10,7 @@ import { bareRegion } from '@/dev/sample/river-county';
 import { spot, TOWN_CENTRE } from '@/dev/sample/town';
 import { coordinates } from '@/domain/format';
 import { addCamp, addClient, addIncident } from '@/tests/support/records';
+import { become } from './support/app-state';
 import { openApp } from './support/open-app';
 
 const button = (name) => screen.findByRole('button', { name });
@@ -29,7 +31,10 @@ function open(link = '') {
   return openApp({ at: link, region });
 }
 
-beforeEach(gps.reset);
+beforeEach(() => {
+  gps.reset();
+  jest.clearAllMocks();
+});
 
 describe('the map', () => {
   test('goes to the first fix, then lets the dot move alone, and its markers stop redrawing', async () => {
@@ -87,6 +92,40 @@ describe('the map', () => {
     expect(await screen.findByLabelText('Preview of Towpath')).toBeOnTheScreen();
   });
 
+  test('adds pins only after those that it holds, and in the order of their layers', async () => {
+    gps.fix = null;
+    await open();
+    const markers = () => screen.UNSAFE_getAllByType('Marker');
+    const toggle = () => fireEvent.press(screen.getByRole('checkbox', { name: 'Clients' }));
+    for (const change of [
+      () => press('Encampment: Underpass'),
+      toggle,
+      toggle,
+      () => act(async () => gps.moveTo(spot(9, 9))),
+    ]) {
+      const before = markers();
+      await change();
+      const isNew = markers().map((marker) => !before.includes(marker));
+      const layers = markers().map(({ props }) => props.zIndex);
+      expect({ isNew, layers }).toEqual({ isNew: [...isNew].sort(), layers: [...layers].sort() });
+    }
+    expect(screen.getByLabelText('Your location')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['another screen', () => press('List of places'), () => press('Back')],
+    ['another app', () => become('background'), () => become('active')],
+  ])('under %s, is taken down on Android, and comes back where the user left it', async (_, leave, comeBack) => {
+    await open();
+    const panned = { ...map().props.shownRegion, longitude: spot(150, 200).lng };
+    await act(async () => screen.UNSAFE_getByType(MapView).instance.animateToRegion(panned));
+    await leave();
+    expect(screen.UNSAFE_queryAllByType(MapView)).toHaveLength(Platform.OS === 'android' ? 0 : 1);
+    await comeBack();
+    expect(await button('3 pins')).toBeOnTheScreen();
+    expect(map().props.shownRegion.longitude).toBe(panned.longitude);
+  });
+
   test('opens on the record that a link names, wherever the phone is', async () => {
     await open('?kind=encampments&id=underpass');
     expect(await screen.findByLabelText('Preview of Underpass')).toBeOnTheScreen();
@@ -126,6 +165,20 @@ describe('the position picker', () => {
     await press('Save incident');
     expect((await saved(workspace)).fields).toMatchObject({ ...spot(20, 20), accuracy: null });
   });
+
+  test('points out a draft’s pin that was left across town, and fetches it on request', async () => {
+    const { workspace } = await open('incident-form?typeId=fire');
+    await screen.findByText(coordinates(TOWN_CENTRE));
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Description'), 'Smoke'));
+    await press('Back');
+    await act(async () => gps.moveTo(spot(3_000, 0)));
+    await press('New incident');
+    await press('Overdose');
+    await press(/This draft’s pin is .* from you/);
+    await screen.findByText(coordinates(spot(3_000, 0)));
+    await press('Save incident');
+    expect((await saved(workspace)).fields).toMatchObject({ description: 'Smoke', ...spot(3_000, 0) });
+  });
 });
 
 describe('a detail screen', () => {
@@ -140,7 +193,7 @@ describe('a detail screen', () => {
 
   test('keeps a colleague out of the form', async () => {
     await open('encampment-form?id=towpath');
-    expect(screen.getByText('Only its owner can edit this')).toBeOnTheScreen();
+    expect(screen.getByText('This belongs to a colleague')).toBeOnTheScreen();
   });
 
   test('lets anyone report a camp cleared, and active again', async () => {
