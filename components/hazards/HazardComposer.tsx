@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { FormScreen } from '@/components/casework/FormScreen';
 import { Button, ButtonRow, type ButtonProps } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -20,25 +21,33 @@ function SendButton(props: Pick<ButtonProps, 'busy' | 'onPress'>) {
 }
 
 export function HazardComposer({ place }: { place: Encampment | Incident }) {
-  const { control, preview, openPreview, closePreview, submit, busy, error } = useHazardForm(place);
-  const footer = (
-    <>
-      <Notice title={error} />
-      {preview ? (
-        <ButtonRow>
-          <Button label="Edit" icon="pencil-outline" variant="outlined" onPress={closePreview} />
-          <SendButton busy={busy} onPress={submit} />
-        </ButtonRow>
-      ) : (
-        <Button label="Preview report" icon="eye-outline" onPress={openPreview} />
-      )}
-    </>
-  );
-  const title = preview ? 'Check and send' : 'Report hazard';
+  const { preview, openPreview, closePreview, ...draft } = useHazardForm(place);
+  if (!preview) {
+    return (
+      <FormScreen
+        title="Report hazard"
+        subtitle={place.name}
+        saveLabel="Preview report"
+        draft={{ ...draft, submit: openPreview }}
+      >
+        <HazardFields control={draft.control} />
+      </FormScreen>
+    );
+  }
   return (
-    // Each step starts at its top.
-    <Screen key={title} title={title} subtitle={preview ? undefined : place.name} footer={footer}>
-      {preview ? <HazardPreview {...preview} /> : <HazardFields control={control} />}
+    <Screen
+      title="Check and send"
+      footer={
+        <>
+          <Notice title={draft.error} />
+          <ButtonRow>
+            <Button label="Edit" icon="pencil-outline" variant="outlined" onPress={closePreview} />
+            <SendButton busy={draft.busy} onPress={draft.submit} />
+          </ButtonRow>
+        </>
+      }
+    >
+      <HazardPreview {...preview} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { useController } from 'react-hook-form';
+import { bound } from '@/components/casework/bound';
 import { PositionPicker } from '@/components/map/PositionPicker';
 import { PhotoField } from '@/components/media/PhotoField';
 import { ChooseMany, ChooseOne } from '@/components/ui/Choices';
@@ -16,10 +17,10 @@ const OTHER = { label: 'Other', icon: 'dots-horizontal' };
 export function HazardFields({ control }: Pick<HazardForm, 'control'>) {
   const types = sortBy(useRecords('hazardTypes'), ['label']).filter(({ label }) => label !== OTHER.label);
   const providers = sortBy(useRecords('providers'), ['name']);
-  const type = useController({ control, name: 'type' });
-  const providerIds = useController({ control, name: 'providerIds' });
-  const photos = useController({ control, name: 'photos' });
-  const position = useController({ control, name: 'position' });
+  const type = bound(useController({ control, name: 'type' }));
+  const providerIds = bound(useController({ control, name: 'providerIds' }));
+  const photos = bound(useController({ control, name: 'photos' }));
+  const position = bound(useController({ control, name: 'position' }));
   return (
     <>
       <ChooseOne
@@ -29,9 +30,7 @@ export function HazardFields({ control }: Pick<HazardForm, 'control'>) {
           label,
           icon: knownIcon(icon, KIND_LOOKS.hazardReports.icon),
         }))}
-        value={type.field.value}
-        onChange={type.field.onChange}
-        error={type.fieldState.error?.message}
+        {...type}
       />
       <ChooseMany
         label="Send to"
@@ -40,9 +39,7 @@ export function HazardFields({ control }: Pick<HazardForm, 'control'>) {
           label: provider.name,
           icon: routeLook(provider).icon,
         }))}
-        value={providerIds.field.value}
-        onChange={providerIds.field.onChange}
-        error={providerIds.fieldState.error?.message}
+        {...providerIds}
       />
       <FormField
         control={control}
@@ -52,14 +49,8 @@ export function HazardFields({ control }: Pick<HazardForm, 'control'>) {
         limit={LIMITS.description}
         hint="Providers will read this, so name nobody."
       />
-      <PhotoField parentKind="hazardReports" max={1} value={photos.field.value} onChange={photos.field.onChange} />
-      <PositionPicker
-        label="Where it is"
-        kind="hazardReports"
-        value={position.field.value}
-        onChange={position.field.onChange}
-        error={position.fieldState.error?.message}
-      />
+      <PhotoField parentKind="hazardReports" max={1} {...photos} />
+      <PositionPicker label="Where it is" kind="hazardReports" {...position} />
     </>
   );
 }

@@ -6,18 +6,18 @@ import { useUpload } from '@/hooks/media/use-upload';
 import { useOnline } from '@/hooks/use-online';
 import { useOutbox } from '@/hooks/use-outbox';
 import { useTask } from '@/hooks/use-task';
-import { sendWithoutPhoto } from '@/services/hazards/resend';
+import { giveUp } from '@/services/sync/give-up';
 
 /** Why a report is still on the phone, and what can be done about it. */
 export function QueuedHazard({ report }: { report: HazardReport }) {
-  const workspace = useWorkspace();
+  const { outbox } = useWorkspace();
   const online = useOnline();
   const upload = useUpload(report.photoKey);
   const stuck = useOutbox().find(
     ({ recordId, state }) => state !== 'waiting' && (recordId === report.id || recordId === report.photoKey),
   );
-  const retry = useTask(workspace.outbox.retry);
-  const dropPhoto = useTask(() => sendWithoutPhoto(workspace, report));
+  const retry = useTask(outbox.retry);
+  const dropPhoto = useTask(giveUp);
 
   if (!stuck) {
     return online && upload ? (
@@ -36,7 +36,9 @@ export function QueuedHazard({ report }: { report: HazardReport }) {
       <Notice title={stuck.kind === 'photos' ? 'Not sent: its photo failed' : 'Not sent'} detail={stuck.reason} />
       <ButtonRow>
         <Button label="Retry" icon="refresh" onPress={() => retry.run(stuck.id)} />
-        {report.photoKey !== null && <Button label="Send without photo" variant="outlined" onPress={dropPhoto.run} />}
+        {stuck.kind === 'photos' && (
+          <Button label="Send without photo" variant="outlined" onPress={() => dropPhoto.run(outbox, stuck)} />
+        )}
       </ButtonRow>
     </>
   );

@@ -29,6 +29,8 @@ export function useHazardForm(place: Encampment | Incident) {
   const navigation = useNavigation();
   const { outbox, store } = useWorkspace();
   const [preview, setPreview] = useState<{ report: FilledHazard; names: string[] } | null>(null);
+  const [previewed, setPreviewed] = useState(false);
+  if (preview && !previewed) setPreviewed(true);
   const seenAt =
     'typeId' in place ? { incidentId: place.id, encampmentId: null } : { incidentId: null, encampmentId: place.id };
 
@@ -54,6 +56,7 @@ export function useHazardForm(place: Encampment | Incident) {
   const pointOut = (errors: FieldErrors) => toast({ tone: 'info', message: String(Object.values(errors)[0]?.message) });
   return {
     ...draft,
+    restored: draft.restored && !previewed,
     preview,
     openPreview: () => draft.form.handleSubmit(show, pointOut)(),
     closePreview: () => setPreview(null),

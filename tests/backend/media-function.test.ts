@@ -1,12 +1,13 @@
 import sharp from 'sharp';
 import { setServerClock } from '@/dev/adapters/server-clock';
-import { HOUR } from '@/domain/local-time';
+import { DAY, HOUR } from '@/domain/local-time';
 import { CHUNK_BYTES, PHOTO_SIZES } from '@/domain/photos';
 import { renditionsOf } from '@/functions/src/media/renditions';
 import { sweepMedia } from '@/functions/src/media/sweep';
 import { httpAs } from '@/tests/support/media-function';
 import { grainyPhoto, looksOf, markedPhoto, takenAt, UPRIGHT } from '@/tests/support/photos';
-import { db, freshRegion, TEAM, unlistRegion } from '@/tests/support/region';
+import { HERE } from '@/tests/support/records';
+import { db, freshRegion, stored, TEAM, unlistRegion } from '@/tests/support/region';
 
 const pathsIn = async (group) => (await db.collectionGroup(group).select().get()).docs.map(({ ref }) => ref.path);
 const everythingHeld = async () => (await Promise.all(['media', 'uploads', 'chunks'].map(pathsIn))).flat();
@@ -81,7 +82,7 @@ test.each([
 test('after a day the sweep clears half-sent and unclaimed uploads, and keeps every photo on record', async () => {
   await media.put('half', await grainyPhoto(), 0, 50_000);
   for (const key of ['unclaimed', 'kept']) await media.put(key, await markedPhoto());
-  await db.doc('photos/kept').set({ parentKind: 'hazardReports', parentId: 'waste', removed: false });
+  await db.doc('photos/kept').set({ parentKind: 'encampments', parentId: 'bridge', removed: false });
   const before = await everythingHeld();
 
   setServerClock(new Date(Date.now() + 23 * HOUR));
@@ -92,4 +93,22 @@ test('after a day the sweep clears half-sent and unclaimed uploads, and keeps ev
   await sweepMedia(db);
   await sweepMedia(db);
   expect(await everythingHeld()).toEqual(['media/kept', 'media/kept/chunks/0', 'media/kept/chunks/preview']);
+});
+
+test('a hazard’s photo waits 30 days for its report, and is removed if none comes', async () => {
+  for (const [key, parentId] of Object.entries({ late: 'late', never: 'never', odd: 'not/an-id' })) {
+    await media.put(key, await markedPhoto());
+    await db.doc(`photos/${key}`).set({ parentKind: 'hazardReports', parentId, removed: false, updatedAt: new Date() });
+  }
+  setServerClock(new Date(Date.now() + 29 * DAY));
+  await sweepMedia(db);
+  expect(await pathsIn('media')).toHaveLength(3);
+
+  await db
+    .doc('hazardReports/late')
+    .set({ ...HERE, type: 'Waste', description: '', createdAt: new Date(), providerIds: [] });
+  setServerClock(new Date(Date.now() + 31 * DAY));
+  await sweepMedia(db);
+  expect(await everythingHeld()).toEqual(['media/late', 'media/late/chunks/0', 'media/late/chunks/preview']);
+  expect(await stored('photos', 'never')).toMatchObject({ removed: true });
 });

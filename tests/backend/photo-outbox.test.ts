@@ -1,4 +1,5 @@
 import { creation, edit } from '@/domain/changes';
+import { hazardChanges } from '@/domain/hazard-form';
 import { QUERIES } from '@/domain/queries';
 import { photoChanges } from '@/domain/staged-photos';
 import { readMedia } from '@/functions/src/media/store';
@@ -7,6 +8,7 @@ import { uploadOf } from '@/services/media/photo-courier';
 import { picturesOf } from '@/services/media/pictures';
 import { removePhoto } from '@/services/media/removal';
 import { stagePhoto, unstage } from '@/services/media/staging';
+import { giveUp } from '@/services/sync/give-up';
 import { closePhones, openPhone, until } from '@/tests/support/phone';
 import { grainyPhoto, markedPhoto } from '@/tests/support/photos';
 import { addCamp, addClient, HERE } from '@/tests/support/records';
@@ -114,6 +116,32 @@ test('a coordinator’s removal takes the bytes from server and phones, and the 
   await phone.sent();
   await until(async () => (await stored('encampments', 'bridge')).mediaKeys.length === 0);
   expect([phone.workspace.outbox.all(), filesOf('tents'), filesOf('tents', coordinator)]).toEqual([[], [], []]);
+});
+
+test('discarding a hazard report withdraws the photo that went ahead of it, and sending one keeps it', async () => {
+  // The server refuses the report from a camp that it does not know, so that one stays queued.
+  for (const encampmentId of ['unknown', 'bridge']) {
+    const photos = [await stagePhoto(phone.workspace, await markedPhoto(), { key: `at-${encampmentId}` })];
+    const report = { type: 'Waste', description: '', providerIds: ['unlisted'], position: HERE, photos };
+    await phone.workspace.outbox.save(
+      ...hazardChanges(`from-${encampmentId}`, report, { encampmentId, incidentId: null }),
+    );
+  }
+  await until(() => phone.workspace.outbox.all().every(({ state }) => state === 'failed'));
+  await phone.setSignal('cut');
+  await phone.workspace.replica.save();
+  await phone.restart();
+  const { outbox } = phone.workspace;
+  await giveUp(outbox, outbox.all()[0]);
+
+  await phone.setSignal('good');
+  await phone.sent();
+  await until(async () => !(await readMedia(db, 'at-unknown')));
+  expect(await allStored('photos')).toMatchObject([
+    { id: 'at-bridge', removed: false },
+    { id: 'at-unknown', removed: true },
+  ]);
+  expect(filesOf('at-unknown')).toEqual([]);
 });
 
 test('erasing a client takes their portrait off the phone', async () => {

@@ -2,11 +2,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { noop, range } from 'es-toolkit';
 import { File, Paths } from 'expo-file-system';
 import * as picker from 'expo-image-picker';
-import { AppState, Linking } from 'react-native';
+import { Linking } from 'react-native';
 import { WORDING } from '@/constants/wording';
 import { riverCounty } from '@/dev/sample/river-county';
 import { readStaged } from '@/services/media/staging';
 import { memoryDevice } from '@/tests/support/memory-device';
+import { become } from './support/app-state';
 import { openApp } from './support/open-app';
 
 const CAMP = 'encampment/east-ramp';
@@ -71,14 +72,9 @@ test('a refused camera or library explains itself and links to settings', async 
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
-const returnToApp = () =>
-  act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener('active')),
-  );
-
 test.each([
   ['Retry', () => press('Retry')],
-  ['a return to the app', returnToApp],
+  ['a return to the app', () => become('active')],
 ])('on a full phone the camera’s photo is kept until %s can save it', async (_, tryAgain) => {
   const device = memoryDevice();
   const { workspace } = await openApp({ at: CAMP, device });
@@ -121,12 +117,23 @@ test('a form gets its photo and its text back after the same, and its preview wa
   await screen.findByText(/Finish the form/, {}, PATIENCE);
   await press('Report hazard');
   await screen.findByLabelText('Remove photo 1', {}, PATIENCE);
+  expect(screen.getByText('Your unsaved draft is back')).toBeOnTheScreen();
   await press('Preview report');
   expect(screen.getByText('Your description names Rosa')).toBeOnTheScreen();
   await press('Send');
   const [photo, report] = workspace.outbox.all();
   expect(photo.fields).toMatchObject({ parentKind: 'hazardReports', parentId: report.recordId });
   expect(report.fields).toMatchObject({ type: 'Fire risk', providerIds: ['fire'], photoKey: photo.recordId });
+});
+
+test('a recovered photo joins its incident’s draft, whichever type is tapped on the way back', async () => {
+  const device = memoryDevice();
+  const first = await openApp({ at: 'incident-form?typeId=fire', device });
+  await press('Add photos');
+  await endWhileCameraIsOpen(first.workspace);
+
+  await openApp({ at: 'incident-form?typeId=overdose', device });
+  expect(await screen.findByLabelText('Remove photo 1', {}, PATIENCE)).toBeOnTheScreen();
 });
 
 test('the camera is not offered for a portrait until the client has agreed', async () => {

@@ -2,9 +2,31 @@ import { chunk } from 'es-toolkit';
 import { FieldValue, type DocumentReference, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { serverNow } from '@/adapters/server-clock';
 import { DAY } from '@/domain/local-time';
+import { id } from '@/domain/records/fields';
+import { readRecord } from '@/domain/wire';
+import { stamped } from '@/functions/src/platform/databases';
 import { deleteWithChunks, recordOf } from './store';
 
 const AT_ONCE = 20;
+/** A hazard's photo arrives first, and the phone may lose its signal before the report follows. */
+const WAIT_FOR_REPORT = 30 * DAY;
+
+/** Records are read in the transaction, so one that arrives at this very moment keeps its bytes. */
+async function claimOrClear(transaction: Transaction, manifest: DocumentReference) {
+  const db = manifest.firestore;
+  const record = await transaction.get(recordOf(db, manifest.id));
+  if (record.get('removed') !== false) return deleteWithChunks(transaction, manifest);
+
+  const { parentKind, parentId, updatedAt } = readRecord('photos', record);
+  // The rules have checked every other parent. One that is no id at all must not stop the sweep.
+  const hasParent =
+    parentKind !== 'hazardReports' ||
+    (id.safeParse(parentId).success && (await transaction.get(db.collection(parentKind).doc(parentId))).exists);
+  if (hasParent) return transaction.update(manifest, { unclaimedAt: FieldValue.delete() });
+  if (+serverNow() - updatedAt < WAIT_FOR_REPORT) return;
+  await deleteWithChunks(transaction, manifest);
+  transaction.update(record.ref, stamped({ removed: true }));
+}
 
 /** Clears uploads that stopped a day ago, midway or before their record. A phone that comes back later starts again. */
 export async function sweepMedia(db: Firestore) {
@@ -21,10 +43,5 @@ export async function sweepMedia(db: Firestore) {
   }
 
   await forStale('uploads', 'updatedAt', deleteWithChunks);
-  // The record is read in the transaction, so one that arrives at this very moment keeps its bytes.
-  await forStale('media', 'unclaimedAt', async (transaction, manifest) => {
-    const record = await transaction.get(recordOf(db, manifest.id));
-    if (record.get('removed') === false) transaction.update(manifest, { unclaimedAt: FieldValue.delete() });
-    else await deleteWithChunks(transaction, manifest);
-  });
+  await forStale('media', 'unclaimedAt', claimOrClear);
 }
