@@ -46,9 +46,12 @@ export class Latest<T> {
   }
 }
 
+/** Chinese and Japanese names are written with no spaces, so each of their characters starts a word. */
+const WORD_BREAK = / |(?=[\u3400-\u9fff])/;
+
 /** "Mary-Jane" reads as two words and as one. */
 function readingsOf(text: string) {
-  const words = text ? fold(text).split(' ') : [''];
+  const words = text ? fold(text).split(WORD_BREAK) : [''];
   return words.length > 1 ? [words, [words.join('')]] : words[0] ? [words] : [];
 }
 

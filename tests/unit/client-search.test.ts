@@ -65,6 +65,7 @@ test.each([
   ['jon', 'John'],
   ['spar ros', 'Rosa'],
   ['李', '李明'],
+  ['明', '李明'],
 ])('"%s" finds %s alone', (typed, name) => {
   const { names } = directory('Muñoz', { alias: 'O’Brien' }, 'Mary-Jane', 'D.J.', 'Katherine', 'John', '李明', {
     firstName: 'Rosa',
