@@ -1,4 +1,5 @@
 import { orderBy, partition, sortBy } from 'es-toolkit';
+import { counted } from './format';
 import { LIMITS } from './limits';
 import { text } from './records/fields';
 import type { Assessment, AssessmentTemplate, Question } from './records/people';
@@ -51,6 +52,20 @@ export function progressOf(questions: Question[], entered: Answers) {
     share: answered / questions.length,
     label: `${answered} of ${questions.length} answered`,
   };
+}
+
+const NAMED = 3;
+
+/** What stands in the way of completing, if anything. An entry that cannot be read comes before those left blank. */
+export function obstacleTo(questions: Question[], entered: Answers) {
+  for (const [index, question] of questions.entries()) {
+    const { problem } = readAnswer(question, entryFor(entered, question));
+    if (problem) return `Question ${index + 1}: ${problem}`;
+  }
+  const { open } = progressOf(questions, entered);
+  if (open.length === 0) return undefined;
+  const named = open.slice(0, NAMED).join(', ') + (open.length > NAMED ? '…' : '');
+  return `${counted(open.length, 'question')} still to answer: no. ${named}`;
 }
 
 /** The draft that this user would go on with, rather than start the template again. */

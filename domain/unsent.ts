@@ -56,3 +56,13 @@ export function dependantsOf(entry: Entry, entries: readonly Entry[]) {
   for (const other of candidates) if (other.baseRev === 0 && needsGone(other)) gone.add(other.recordId);
   return { lost: candidates.filter(needsGone), freed };
 }
+
+/** Waiting entries that no connection will send, because something they depend on has failed. */
+export function heldUpIn(entries: readonly Entry[]) {
+  const behind = (failed: Entry) => [
+    ...Object.values(dependantsOf(failed, entries)).flat(),
+    ...entries.filter(({ recordId, order }) => recordId === failed.recordId && order > failed.order),
+  ];
+  const held = entries.filter(({ state }) => state === 'failed').flatMap(behind);
+  return new Set(held.filter(({ state }) => state === 'waiting'));
+}

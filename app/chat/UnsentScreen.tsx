@@ -2,21 +2,31 @@ import { groupBy } from 'es-toolkit';
 import { EntryCard } from '@/components/sync/EntryCard';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
+import type { Entry } from '@/domain/changes';
+import { heldUpIn } from '@/domain/unsent';
 import { useGo } from '@/hooks/use-go';
 import { useOutbox } from '@/hooks/use-outbox';
 
-const TITLES = { conflict: 'Changed elsewhere', failed: 'Not sent', waiting: 'Waiting to send' };
-const NEEDIEST_FIRST = ['conflict', 'failed', 'waiting'] as const;
+const TITLES = {
+  conflict: 'Changed elsewhere',
+  failed: 'Not sent',
+  held: 'Held up by the work above',
+  waiting: 'Waiting to send',
+};
+const NEEDIEST_FIRST = ['conflict', 'failed', 'held', 'waiting'] as const;
 
 export function UnsentScreen() {
   const go = useGo();
-  const groups = groupBy(useOutbox(), ({ state }) => state);
+  const entries = useOutbox();
+  const held = heldUpIn(entries);
+  const groupOf = (entry: Entry) => (held.has(entry) ? 'held' : entry.state);
+  const groups = groupBy(entries, groupOf);
   return (
     <Screen title="Unsent work" subtitle="Kept on this phone until it is sent" scrolls={false}>
       <List
         cards
         items={NEEDIEST_FIRST.flatMap((state) => groups[state] ?? [])}
-        sectionOf={({ state }) => ({ title: TITLES[state], aside: groups[state].length })}
+        sectionOf={(entry) => ({ title: TITLES[groupOf(entry)], aside: groups[groupOf(entry)].length })}
         // Without the key, a recycled card could carry an open "Discard?" over to another entry.
         renderItem={(entry) => <EntryCard key={entry.id} entry={entry} />}
         empty={{

@@ -7,16 +7,10 @@ import { Meter } from '@/components/ui/Meter';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { entryFor, readAnswer } from '@/domain/assessments';
-import { counted } from '@/domain/format';
+import { entryFor, obstacleTo, readAnswer } from '@/domain/assessments';
 import { clientName, type Client, type Question } from '@/domain/records/people';
 import { useSitting } from '@/hooks/clients/use-sitting';
 import type { Paper } from '@/services/casework/sitting';
-
-const NAMED = 3;
-
-const stillToAnswer = (open: number[]) =>
-  `${counted(open.length, 'question')} still to answer: no. ${open.slice(0, NAMED).join(', ')}${open.length > NAMED ? '…' : ''}`;
 
 interface QuestionProps {
   question: Question;
@@ -50,7 +44,7 @@ function QuestionCard({ question, number, value, required, onEnter }: QuestionPr
 
 export function AssessmentForm({ client, paper: opened }: { client: Client; paper: Paper }) {
   const { paper, entered, progress, tried, busy, error, enter, saveDraft, complete } = useSitting(opened);
-  const problem = error ?? (tried && progress.open.length > 0 && stillToAnswer(progress.open));
+  const problem = error ?? (tried && obstacleTo(paper.questions, entered));
   return (
     <Screen
       title={paper.title}

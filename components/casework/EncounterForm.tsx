@@ -8,6 +8,7 @@ import { channelOf } from '@/domain/records/chat';
 import { clientName, type Encounter } from '@/domain/records/people';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useGo } from '@/hooks/use-go';
+import { entryDraft } from '@/services/casework/draft-keys';
 import { newId } from '@/services/ids';
 import { bound } from './bound';
 import { FormScreen } from './FormScreen';
@@ -19,7 +20,7 @@ export function EncounterForm({ client, editing }: EntryFormProps<Encounter>) {
   const go = useGo();
   const { outbox } = useWorkspace();
   const draft = useDraftForm({
-    key: `encounter/${client.id}/${editing?.id ?? 'new'}`,
+    key: entryDraft('encounter', client.id, editing?.id),
     schema: encounterForm,
     initial: { note: editing?.note ?? '', met: editing ? pick(editing, ['lat', 'lng', 'accuracy', 'at']) : null },
     async save({ note, met }) {

@@ -1,4 +1,3 @@
-import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Layout';
@@ -9,6 +8,8 @@ import { coordinates } from '@/domain/format';
 import { QUERIES } from '@/domain/queries';
 import { useGo } from '@/hooks/use-go';
 import { useQuery } from '@/hooks/use-query';
+import { entryDraft } from '@/services/casework/draft-keys';
+import { AddEntry } from './AddEntry';
 import { EntryCard } from './EntryCard';
 import type { TabProps } from './props';
 
@@ -26,12 +27,7 @@ export function EncountersTab({ client: { id: clientId }, header }: TabProps) {
       header={
         <>
           {header}
-          <Button
-            variant="outlined"
-            icon="plus"
-            label="New encounter"
-            onPress={() => go.to('EncounterForm', { clientId })}
-          />
+          <AddEntry form="encounter" clientId={clientId} />
         </>
       }
       empty={{
@@ -46,6 +42,7 @@ export function EncountersTab({ client: { id: clientId }, header }: TabProps) {
           authorId={encounter.userId}
           at={encounter.at}
           text={encounter.note}
+          draftKey={entryDraft('encounter', clientId, encounter.id)}
           onEdit={() => go.to('EncounterForm', { clientId, id: encounter.id })}
           action={
             <IconButton

@@ -1,37 +1,19 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { SyncBadge } from '@/components/sync/SyncBadge';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { FoldedText } from '@/components/ui/FoldedText';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconSquare } from '@/components/ui/IconSquare';
 import { Inline, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { Look } from '@/constants/icons';
 import { useWorkspace } from '@/context/session';
+import { dotted } from '@/domain/place-words';
 import type { Owned } from '@/domain/records/fields';
 import { useFormat } from '@/hooks/use-format';
 import { useStaffName } from '@/hooks/use-records';
 import type { Local } from '@/services/sync/table';
-
-const PREVIEW = { lines: 8, characters: 500 };
-
-function Passage({ text }: { text: string }) {
-  const [whole, setWhole] = useState(false);
-  const long = text.length > PREVIEW.characters || text.split('\n').length > PREVIEW.lines;
-  return (
-    <Stack gap="none">
-      <Text numberOfLines={long && !whole ? PREVIEW.lines : undefined}>{text}</Text>
-      {long && (
-        <Button
-          variant="plain"
-          label={whole ? 'Show less' : 'Show all'}
-          aria-expanded={whole}
-          onPress={() => setWhole(!whole)}
-        />
-      )}
-    </Stack>
-  );
-}
+import { UnsavedNotice } from './UnsavedNotice';
 
 interface Props {
   look: Look;
@@ -39,6 +21,8 @@ interface Props {
   authorId: string;
   at: number;
   text: string;
+  /** Where an unsaved edit of it would be. */
+  draftKey: string;
   /** Offered only to the entry's owner. */
   onEdit(): void;
   action?: ReactNode;
@@ -47,7 +31,7 @@ interface Props {
 }
 
 /** Something that one worker wrote about a client. */
-export function EntryCard({ look, entry, authorId, at, text, onEdit, action, children }: Props) {
+export function EntryCard({ look, entry, authorId, at, text, draftKey, onEdit, action, children }: Props) {
   const mine = entry.ownerId === useWorkspace().userId;
   return (
     <Card gap="small">
@@ -57,20 +41,21 @@ export function EntryCard({ look, entry, authorId, at, text, onEdit, action, chi
           <Text variant="strong" numberOfLines={2}>
             {useStaffName(authorId)}
           </Text>
-          <Text variant="secondary">{useFormat().moment(at)}</Text>
+          <Text variant="secondary">{dotted(useFormat().moment(at), entry.rev > 1 && 'edited')}</Text>
         </Stack>
         <Inline gap="none">
           {mine && <IconButton icon="pencil-outline" colour="muted" label={`Edit ${look.label}`} onPress={onEdit} />}
           {action}
         </Inline>
       </Inline>
-      {text !== '' && <Passage key={entry.id} text={text} />}
-      {(children || entry.sync) && (
-        <Inline wrap style={{ justifyContent: 'space-between' }}>
-          {children}
+      {entry.sync && (
+        <Inline>
           <SyncBadge sync={entry.sync} />
         </Inline>
       )}
+      {text !== '' && <FoldedText key={entry.id} text={text} />}
+      {mine && <UnsavedNotice noun="edit" draftKey={draftKey} onPress={onEdit} />}
+      {children}
     </Card>
   );
 }

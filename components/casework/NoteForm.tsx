@@ -6,6 +6,7 @@ import { LIMITS } from '@/domain/limits';
 import { clientName, type CaseNote } from '@/domain/records/people';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useGo } from '@/hooks/use-go';
+import { entryDraft } from '@/services/casework/draft-keys';
 import { newId } from '@/services/ids';
 import { FormScreen } from './FormScreen';
 import type { EntryFormProps } from './props';
@@ -14,7 +15,7 @@ export function NoteForm({ client, editing }: EntryFormProps<CaseNote>) {
   const go = useGo();
   const { outbox } = useWorkspace();
   const draft = useDraftForm({
-    key: `note/${client.id}/${editing?.id ?? 'new'}`,
+    key: entryDraft('note', client.id, editing?.id),
     schema: noteForm,
     initial: { body: editing?.body ?? '' },
     async save(fields) {

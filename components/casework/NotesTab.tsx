@@ -1,9 +1,10 @@
-import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import type { Look } from '@/constants/icons';
 import { QUERIES } from '@/domain/queries';
 import { useGo } from '@/hooks/use-go';
 import { useQuery } from '@/hooks/use-query';
+import { entryDraft } from '@/services/casework/draft-keys';
+import { AddEntry } from './AddEntry';
 import { EntryCard } from './EntryCard';
 import type { TabProps } from './props';
 
@@ -21,12 +22,7 @@ export function NotesTab({ client: { id: clientId }, header }: TabProps) {
       header={
         <>
           {header}
-          <Button
-            variant="outlined"
-            icon="plus"
-            label="Add case note"
-            onPress={() => go.to('NoteForm', { clientId })}
-          />
+          <AddEntry form="note" clientId={clientId} />
         </>
       }
       empty={{ icon: NOTE.icon, title: 'No case notes yet', message: 'Write down what the next worker should know.' }}
@@ -37,6 +33,7 @@ export function NotesTab({ client: { id: clientId }, header }: TabProps) {
           authorId={note.authorId}
           at={note.createdAt}
           text={note.body}
+          draftKey={entryDraft('note', clientId, note.id)}
           onEdit={() => go.to('NoteForm', { clientId, id: note.id })}
         />
       )}

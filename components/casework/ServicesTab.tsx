@@ -1,5 +1,4 @@
 import { SyncBadge } from '@/components/sync/SyncBadge';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
@@ -13,6 +12,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useGo } from '@/hooks/use-go';
 import { useRecords, useStaffName } from '@/hooks/use-records';
 import type { Local } from '@/services/sync/table';
+import { AddEntry } from './AddEntry';
 import type { TabProps } from './props';
 import { SERVICE_ICON, serviceIcon } from './service-options';
 import { inAll, ServiceChart } from './ServiceChart';
@@ -53,7 +53,6 @@ function ServiceRow({ service }: { service: Local<ServiceRecord> }) {
 }
 
 export function ServicesTab({ client: { id: clientId }, header }: TabProps) {
-  const go = useGo();
   const format = useFormat();
   const history = useServiceHistory(clientId);
   const { records, chart, totalIn, status } = history;
@@ -66,12 +65,7 @@ export function ServicesTab({ client: { id: clientId }, header }: TabProps) {
       header={
         <>
           {header}
-          <Button
-            variant="outlined"
-            icon="plus"
-            label="Log service"
-            onPress={() => go.to('ServiceForm', { clientId })}
-          />
+          <AddEntry form="service" clientId={clientId} />
           {chart && records.length > 0 && <ServiceChart {...chart} current={current} />}
         </>
       }

@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
 import { ActivityIndicator, FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Inline } from '@/components/ui/Layout';
 import { ListState } from '@/components/ui/ListState';
 import { Notice } from '@/components/ui/Notice';
@@ -18,6 +19,12 @@ const EMPTY = {
   icon: 'message-text-outline',
   title: 'No messages yet',
   message: 'Write the first one below. Everyone on your team can read this chat.',
+} as const;
+
+const EMPTY_OFFLINE = {
+  ...EMPTY,
+  title: 'No messages on this phone',
+  message: 'You can write now. It goes out when you are back online.',
 } as const;
 
 // A new message moves the list only for someone who is already at its end.
@@ -54,7 +61,7 @@ export function Thread({ channel, ref }: { channel: string; ref: Ref<FlatList> }
   if (messages.length === 0) {
     return (
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        <ListState source={source} empty={EMPTY} />
+        {source.status === 'offline' ? <EmptyState {...EMPTY_OFFLINE} /> : <ListState source={source} empty={EMPTY} />}
       </ScrollView>
     );
   }

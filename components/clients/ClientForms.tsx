@@ -1,4 +1,5 @@
 import { pick } from 'es-toolkit';
+import { useEffect } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 import { bound } from '@/components/casework/bound';
 import { FormScreen } from '@/components/casework/FormScreen';
@@ -11,23 +12,30 @@ import { photoChanges } from '@/domain/staged-photos';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useFormat } from '@/hooks/use-format';
 import { useGo } from '@/hooks/use-go';
+import { NEW_CLIENT_DRAFT } from '@/services/casework/draft-keys';
 import { newId } from '@/services/ids';
+import { soughtNameOf } from '@/services/search/sought-name';
 import { ClientFields } from './ClientFields';
 import { LikelyMatches } from './LikelyMatches';
 
 export function NewClientForm() {
   const go = useGo();
-  const { outbox } = useWorkspace();
+  const workspace = useWorkspace();
   const draft = useDraftForm({
-    key: 'client/new',
+    key: NEW_CLIENT_DRAFT,
     schema: newClientForm(useFormat().today),
     initial: { firstName: '', alias: '', birthYear: null, description: '', portrait: [], met: null },
     async save(values) {
       const clientId = newId();
-      await outbox.save(...firstMeeting(values, clientId, newId()));
+      await workspace.outbox.save(...firstMeeting(values, clientId, newId()));
       go.replace('Client', { id: clientId });
     },
   });
+  const { form, restored } = draft;
+  useEffect(() => {
+    const name = soughtNameOf(workspace).take();
+    if (name && !restored) form.setValue('firstName', name);
+  }, [workspace, form, restored]);
   const met = bound(useController({ control: draft.control, name: 'met' }));
   return (
     <FormScreen
@@ -37,7 +45,7 @@ export function NewClientForm() {
       draft={draft}
       problems={draft.error ? undefined : <MeetingNotice {...met} />}
     >
-      <FormProvider {...draft.form}>
+      <FormProvider {...form}>
         <ClientFields matches={<LikelyMatches />} />
       </FormProvider>
       <MeetingPicker {...met} />

@@ -1,16 +1,11 @@
-import { useState } from 'react';
-import { Button } from '@/components/ui/Button';
+import { FoldedText } from '@/components/ui/FoldedText';
 import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
-const LONG = { characters: 400, lines: 5 };
-
-/** Someone's own words, set apart from the app's. A long text starts folded. */
+/** Someone's own words, set apart from the app's. */
 export function Excerpt({ label, words }: { label?: string; words: string }) {
-  const [whole, setWhole] = useState(false);
-  const long = words.length > LONG.characters;
   return (
     <Stack
       gap="hair"
@@ -21,10 +16,7 @@ export function Excerpt({ label, words }: { label?: string; words: string }) {
           {label}
         </Text>
       ) : null}
-      <Text selectable colour={words ? 'ink' : 'muted'} numberOfLines={long && !whole ? LONG.lines : undefined}>
-        {words || 'Left empty'}
-      </Text>
-      {long && <Button variant="plain" label={whole ? 'Show less' : 'Show all'} onPress={() => setWhole(!whole)} />}
+      {words ? <FoldedText text={words} /> : <Text colour="muted">Left empty</Text>}
     </Stack>
   );
 }

@@ -12,6 +12,10 @@ export type Paper = Pick<Assessment, 'id' | 'clientId' | 'templateId' | 'title' 
 const isBlank = (entries: Answers) => Object.keys(entries).length === 0;
 const keyOf = ({ clientId, templateId }: Paper) => `assessment/${clientId}/${templateId}`;
 
+/** If another device has completed it, answers are saved against the draft before, so they are kept as a conflict. */
+const lastDraftOf = (record?: Assessment): Assessment | undefined =>
+  record?.state === 'completed' ? { ...record, state: 'draft', completedAt: null, rev: record.rev - 1 } : record;
+
 /** What was entered on this phone and is not in the record yet. */
 export const unfiled = ({ drafts }: Workspace, paper: Paper) => drafts.get<Answers>(keyOf(paper)) ?? {};
 
@@ -28,8 +32,8 @@ export function openSitting(workspace: Workspace, paper: Paper) {
 
   const write = (entries: Answers, completedAt: number | null) =>
     inTurn(async () => {
-      const record = store.assessments.get(id);
-      if (record?.state === 'completed' || !store.clients.get(clientId)) return;
+      if (!store.clients.get(clientId)) return;
+      const record = lastDraftOf(store.assessments.get(id));
       const answers = answersIn(questions, { ...record?.answers, ...entries });
       const fields = { answers, completedAt, state: completedAt === null ? 'draft' : 'completed' } as const;
       await outbox.save(

@@ -5,7 +5,7 @@ import type { Workspace } from '@/services/workspace';
 import type { PushReceiver } from './push-service';
 
 /** Keeps this phone's token on the user until they log out. A user has one token: that of the phone used last. */
-export function keepRegistered(workspace: Workspace, push: Pick<PushReceiver, 'register' | 'unregister'>) {
+export function keepRegistered(workspace: Workspace, push: Pick<PushReceiver, 'register'>) {
   const { account, connection, server, userId } = workspace;
   const inTurn = inOrder();
   const stored = () => account.getState().user.pushToken ?? null;
@@ -32,10 +32,10 @@ export function keepRegistered(workspace: Workspace, push: Pick<PushReceiver, 'r
   refresh();
   connection.onContact(refresh);
   account.subscribe((now, before) => before.user.pushToken && !now.user.pushToken && refresh());
-  workspace.beforeLogOut(() => {
+  workspace.beforeLogOut(async () => {
     stop();
     const isAnotherPhones = token && stored() && token !== stored();
-    return Promise.allSettled([push.unregister(), !isAnotherPhones && connection.isOnline() && save(null)]);
+    if (!isAnotherPhones && connection.isOnline()) await save(null);
   });
   workspace.onClose(stop);
   return stop;

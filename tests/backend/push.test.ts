@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { asyncNoop } from 'es-toolkit';
 import { pushSender } from '@/adapters/push-sender';
 import { LOGINS } from '@/dev/logins';
 import { DAY } from '@/domain/local-time';
@@ -17,8 +16,7 @@ const { worker, colleague, coordinator } = TEAM;
 const FLOOD = 'incidents_flood';
 const MARKER = 'incidents_marker';
 
-const register = ({ workspace }, token) =>
-  keepRegistered(workspace, { register: async () => token, unregister: asyncNoop });
+const register = ({ workspace }, token) => keepRegistered(workspace, { register: async () => token });
 const act = ({ workspace }, name, input) => workspace.server.call(name, { actionId: randomUUID(), ...input });
 const shownOn = ({ workspace }) => threadOf(workspace.store.messages.all()).map(({ text }) => text);
 

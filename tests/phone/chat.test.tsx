@@ -1,13 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 import * as Clipboard from 'expo-clipboard';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { push } from '@/adapters/push';
 import { WORDING } from '@/constants/wording';
+import { LOGINS } from '@/dev/logins';
 import { RIVER_COUNTY } from '@/dev/sample/environments';
 import { bareRegion } from '@/dev/sample/river-county';
 import { creation } from '@/domain/changes';
+import { placementsChannel, REQUESTS_CHANNEL } from '@/domain/push';
 import { Refusal } from '@/domain/refusal';
+import { silenceWhileSignedOut } from '@/services/push/silence';
 import { giveUp } from '@/services/sync/give-up';
 import { memoryDevice } from '@/tests/support/memory-device';
 import { addClient, addIncident, clientNamed, HERE } from '@/tests/support/records';
@@ -21,6 +25,11 @@ const type = (text) => fireEvent.changeText(screen.getByLabelText('Message'), te
 const notification = (address) => ({
   request: { content: { data: { environmentId: RIVER_COUNTY.id, userId: 'sam', channel: FLOOD, ...address } } },
 });
+
+function tap(address) {
+  const [listener] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  return act(async () => listener({ notification: notification(address) }));
+}
 
 function open(at, options = {}) {
   const region = bareRegion(RIVER_COUNTY);
@@ -93,15 +102,36 @@ test('the tap that launched the app opens its chat, whose further pushes are the
   expect(await isShown({ channel: 'requests', userId: 'priya' })).toBe(false);
 });
 
+test('a tap on a request’s push opens the queue, and one on an answer opens that client’s placements', async () => {
+  const { id: userId } = LOGINS.coordinator;
+  await open('client/rosa?tab=notes', { login: LOGINS.coordinator });
+  await tap({ userId, channel: REQUESTS_CHANNEL });
+  expect(await screen.findByRole('heading', { name: 'Requests' })).toBeOnTheScreen();
+  await tap({ userId, channel: placementsChannel('rosa') });
+  expect(await screen.findByRole('tab', { name: 'Placements' })).toBeSelected();
+  expect(screen.getByRole('heading', { name: 'Rosa' })).toBeOnTheScreen();
+});
+
+test('the next user’s token is not fetched while the last one’s is still being given up', async () => {
+  let fail;
+  Notifications.unregisterForNotificationsAsync.mockReturnValueOnce(new Promise((_, reject) => (fail = reject)));
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  const [leaving, arriving] = [push.unregister(), push.register()];
+  expect(await Promise.race([arriving, delay(0).then(() => 'waiting')])).toBe('waiting');
+  fail(new Error('No network'));
+  await expect(leaving).rejects.toThrow('No network');
+  expect(await arriving).toBe(`${Platform.OS}:ab12`);
+});
+
 test('a push meant for another user or environment opens nothing, and log out clears the tray', async () => {
   const { session } = await open('activities');
-  const [listener] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
-  const tap = (address) => act(async () => listener({ notification: notification(address) }));
   for (const address of [{ userId: 'priya' }, { environmentId: 'state' }, { channel: 7 }]) await tap(address);
   expect(screen.queryByText('Incident chat')).toBeNull();
   await tap({});
   expect(screen.getByText('Incident chat')).toBeOnTheScreen();
 
+  silenceWhileSignedOut(session, push.unregister);
+  jest.clearAllMocks();
   await act(() => session.logOut());
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
   expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalled();
@@ -121,6 +151,16 @@ test('Unsent work copies the user’s text, and a discard names what goes with i
   expect(screen.getByText('1 case note')).toBeOnTheScreen();
   await press('Discard for good');
   expect(outbox.all()).toMatchObject([{ fields: { body: 'Has ID' } }]);
+});
+
+test('Unsent work sets apart what a failure holds up', async () => {
+  const { outbox } = (await open('unsent')).workspace;
+  const note = creation('notes', 'boots', { clientId: 'lee', body: 'Needs boots' });
+  await act(() => outbox.save(creation('clients', 'lee', clientNamed('Lee')), note));
+  expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+  await act(() => outbox.markRefused(outbox.all()[0].id, new Refusal('invalid', 'No luck.')));
+  expect(screen.getByText('Held up by the work above')).toBeOnTheScreen();
+  expect(screen.queryByText('Waiting to send')).toBeNull();
 });
 
 test('discarding a hazard’s photo lets the report go without it', async () => {

@@ -96,11 +96,38 @@ test('a note that is too long is kept whole, comes back as a draft, and is disca
   await press('Save note');
   await sees('Use at most 5,000 characters');
   await press('Back');
-  await press('Add case note');
+  await press(/Your note is not saved yet/);
   await sees('5,001 / 5,000');
   await press(/Your unsaved draft is back/);
   await press('Discard draft');
   await sees('0 / 5,000');
+  await press('Back');
+  expect(screen.queryByText(/not saved yet/)).toBeNull();
+});
+
+test('an edit that was left says so on its note, and once saved the note is marked as edited', async () => {
+  const region = withRosa((made) => made.create('notes', 'mine', { clientId: 'rosa', body: 'Boots' }, worker.id, 1));
+  await openApp({ at: 'client/rosa?tab=notes', region });
+  await press('Edit note');
+  await type('Note', 'Boots, size 7');
+  await press('Back');
+  expect(screen.queryByText(/edited$/)).toBeNull();
+  await press(/Your edit is not saved yet/);
+  await press('Save note');
+  await sees(/ · edited$/);
+  expect(screen.queryByText(/not saved yet/)).toBeNull();
+});
+
+test('a name that is not found starts a new client, but never replaces one who is half entered', async () => {
+  await openApp({ at: 'clients', region: withRosa() });
+  for (const sought of ['zebedee ', 'quill']) {
+    await type('Search by name or alias', sought);
+    await press('Add this person');
+    expect(await screen.findByLabelText('First name')).toHaveDisplayValue('Zebedee');
+    await press('Back');
+  }
+  await press('Clear search');
+  await sees('Your new client is not saved yet');
 });
 
 test('of 1,000 notes, only the latest are drawn', async () => {
@@ -130,6 +157,9 @@ test('an assessment writes once to start, once to leave and once to complete, ho
   await waitFor(() => expect(verbs(workspace)).toEqual(['started assessment', 'continued assessment']));
 
   await press(/Your draft · 3 of 4 answered/);
+  await type(/hot meals/, 'none');
+  await press('Complete');
+  await sees('Question 3: Enter a number, such as 0 or 2.5');
   await type(/hot meals/, '0');
   device.full = true;
   await press('Complete');
@@ -142,6 +172,20 @@ test('an assessment writes once to start, once to leave and once to complete, ho
     { answers: { dry: 'Yes', numb: 'Yes', meals: 0, plan: 'The library' } },
   ]);
   expect(workspace.drafts.get('assessment/rosa/cold')).toBeUndefined();
+});
+
+test('answers typed while another device completes the assessment are queued against the draft, not dropped', async () => {
+  const draft = { clientId: 'rosa', templateId: 'cold', answers: {}, state: 'draft', completedAt: null };
+  const region = withRosa((made) =>
+    made.create('assessments', 'both', { ...TEMPLATES['cold-weather'], ...draft }, worker.id, 1),
+  );
+  const { workspace, sync } = await openApp({ at: 'assessment?clientId=rosa&id=both', region });
+  await type(/if it freezes/, 'Her sister’s van');
+  const answers = { dry: 'Yes', numb: 'No', meals: 1, plan: 'The library' };
+  region.put('assessments', 'both', { answers, state: 'completed', completedAt: 2, rev: 2 });
+  await sync();
+  await sees('The library');
+  expect(workspace.outbox.all()).toMatchObject([{ baseRev: 1, fields: { answers: { plan: 'Her sister’s van' } } }]);
 });
 
 test('offline, completed assessments that the phone lacks are owned up to', async () => {
@@ -167,6 +211,8 @@ test('the chart adds up six months that span several pages', async () => {
   await openApp({ at: 'client/rosa?tab=services', region });
   await sees('240 in all');
   await press('Log service');
+  await press('Save service');
+  await sees('Check the service');
   await press('Blanket', 'radio');
   await press('Save service');
   await sees('241 in all');
@@ -188,7 +234,7 @@ test('a draft finished hours later keeps its own time and place, and offers here
   const met = { lat: 44, lng: -123, accuracy: 9, at: Date.now() - 3 * HOUR };
   const lastSeen = () => workspace.store.clients.get('rosa').lastSeen;
   async function finishDraft(...taps) {
-    workspace.drafts.set('encounter/rosa/new', { note: 'Asleep', met });
+    act(() => workspace.drafts.set('encounter/rosa/new', { note: 'Asleep', met }));
     for (const name of ['New encounter', ...taps]) await press(name);
     await sees(/^Within /);
     await press('Save encounter');

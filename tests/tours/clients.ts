@@ -78,6 +78,7 @@ export const tour: Tour = {
     await tap('Add case note');
     await field(page, 'Note').fill('Would like a bed by Friday.');
     await tap('Back');
+    await seeWith('not saved yet', 'unsaved');
     await tap('Add case note');
     await page.evaluate('Storage.prototype.setItem = () => { throw new Error("Full"); }; true');
     await tap('Save note');

@@ -1,4 +1,4 @@
-import { dependantsOf, wordsOf } from '@/domain/unsent';
+import { dependantsOf, heldUpIn, wordsOf } from '@/domain/unsent';
 
 const entry = (recordId, fields = {}, baseRev = 0) => ({ id: `${recordId}@${baseRev}`, recordId, fields, baseRev });
 const ids = (entries) => entries.map(({ id }) => id);
@@ -45,4 +45,15 @@ test('a hazard report outlives its photo, but the photo does not outlive the rep
   const report = entry('fire', { photoKey: 'photo' });
   expect(dependantsOf(photo, [photo, report])).toEqual({ lost: [], freed: [report] });
   expect(dependantsOf(report, [photo, report])).toEqual({ lost: [photo], freed: [] });
+});
+
+test('a failure holds up what depends on it and its later edits, and nothing else', () => {
+  const entries = [
+    { ...entry('lee'), state: 'failed' },
+    entry('boots', { clientId: 'lee' }),
+    { ...entry('rosa', { alias: 'Wren' }, 1), state: 'failed' },
+    entry('rosa', { alias: 'Moth' }, 2),
+    entry('socks', { clientId: 'rosa' }),
+  ].map((one, order) => ({ state: 'waiting', order, ...one }));
+  expect(ids([...heldUpIn(entries)])).toEqual(['boots@0', 'rosa@2']);
 });
