@@ -2,8 +2,6 @@ import { onCall } from 'firebase-functions/https';
 import { databaseOf } from '@/functions/src/platform/databases';
 import { REGION } from './project';
 
-export * from '@/functions/src';
-
 /** The least that a callable can do. The emulators serve it beside the real ones, as the benchmarks' yardstick. */
 export const bareWrite = onCall<{ round: number }>({ region: REGION }, async ({ data: { round } }) => {
   await databaseOf('bench-usual').doc('campReports/bare').set({ round });

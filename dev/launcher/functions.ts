@@ -18,7 +18,7 @@ const standIns: Plugin = {
 export async function watchFunctions(folder: string) {
   const target = { region: REGION, environmentIds: settings.environments };
   for (const codebase of CODEBASES) {
-    const entry = codebase.name === 'core' ? 'dev/bare-write.ts' : codebase.entry;
+    const entry = codebase.name === 'core' ? 'dev/emulated-functions.ts' : codebase.entry;
     const bundler = await context({
       ...(await prepareCodebase({ ...codebase, entry }, folder, target)),
       plugins: [standIns],
