@@ -26,11 +26,11 @@ export const stored = async (kind, id) => readRecord(kind, await db.doc(`${kind}
 export const allStored = async (path) =>
   (await db.collection(path).get()).docs.map((doc) => readRecord(path.split('/').at(-1), doc));
 
-export async function emptyDatabase(id: string) {
+export async function emptyDatabase(id: string, tries = 100) {
   const url = `http://${LOOPBACK}:${PORTS.firestore}/emulator/v1/projects/${PROJECT_ID}/databases/${id}/documents`;
   const response = await fetch(url, { method: 'DELETE' });
-  // A trigger from the last test may still hold a lock.
-  if (response.status === 409) return emptyDatabase(id);
+  // The emulator fails while a trigger holds a lock, and once for each listener whose phone has gone.
+  if (!response.ok && tries > 1) return emptyDatabase(id, tries - 1);
   if (!response.ok) throw new Error(await response.text());
 }
 
