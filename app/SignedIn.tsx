@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType } from 'react';
+import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { ToastHost } from '@/components/ui/ToastHost';
 import type { Routes } from '@/constants/routes';
@@ -20,6 +21,8 @@ const FEATURES = Object.entries({ chat, clients, directions, inventory, media, p
 const SCREENS = FEATURES.flatMap(([, { screens }]) => Object.entries(screens));
 const Stack = createNativeStackNavigator<Routes>();
 const ON_MAP = { routes: [{ name: 'Tabs' }] };
+// From iOS 26 a rightward drag anywhere goes back, which would fight the maps and the photo pager.
+const OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 const linking: LinkingOptions<Routes> = {
   prefixes: ['roofward://'],
@@ -37,6 +40,7 @@ export function SignedIn({ workspace, startOnMap }: { workspace: Workspace; star
   const { primary, page, card, ink, line, lamp } = usePalette();
   const colors = { primary, card, background: page, text: ink, border: line, notification: lamp };
   const [navigable, setNavigable] = useState(false);
+  const [docked, setDocked] = useState(0);
   return (
     <WorkspaceContext value={workspace}>
       <NavigationContainer
@@ -46,15 +50,17 @@ export function SignedIn({ workspace, startOnMap }: { workspace: Workspace; star
         documentTitle={{ enabled: false }}
         onReady={() => setNavigable(true)}
       >
-        <ToastHost>
+        <ToastHost lift={docked}>
           <Portal.Host>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Navigator screenOptions={OPTIONS}>
               <Stack.Screen name="Tabs" component={Tabs} />
               {SCREENS.map(([name, { load }]) => (
                 <Stack.Screen key={name} name={name as keyof Routes} getComponent={load as () => ComponentType} />
               ))}
             </Stack.Navigator>
-            {navigable && FEATURES.map(([name, { Resident }]) => Resident && <Resident key={name} />)}
+            <View onLayout={({ nativeEvent }) => setDocked(nativeEvent.layout.height)}>
+              {navigable && FEATURES.map(([name, { Resident }]) => Resident && <Resident key={name} />)}
+            </View>
           </Portal.Host>
         </ToastHost>
       </NavigationContainer>

@@ -48,6 +48,8 @@ export function InputBox({ icon, trailing, border = 'muted', onFocus, onBlur, st
           onBlur?.(event);
         }}
         style={[styles.input, input.multiline && styles.lines, { color: palette.ink }, style]}
+        // iOS lifts a multiline input above the keyboard only if it cannot scroll itself.
+        scrollEnabled={input.multiline ? StyleSheet.flatten(style)?.maxHeight !== undefined : undefined}
         {...input}
       />
       {trailing}

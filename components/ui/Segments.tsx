@@ -28,7 +28,7 @@ export function Segments<T extends string>({
   const open = places[value];
   useEffect(() => {
     if (open) scroller.current?.scrollTo({ x: Math.max(0, open.x + (open.width - width) / 2), animated: false });
-  }, [open, width]);
+  }, [open, width, contentWidth]);
 
   return (
     <View

@@ -13,10 +13,19 @@ import { Touchable } from './Touchable';
 
 const ICONS = { good: 'check-circle', bad: 'alert-circle', info: 'information' } as const;
 
-function ToastBar({ toast: { message, tone = 'good', action }, onDismiss }: { toast: Toast; onDismiss(): void }) {
+interface Lifted {
+  /** The height of whatever is docked beneath the screens. */
+  lift: number;
+}
+
+function ToastBar({
+  toast: { message, tone = 'good', action },
+  lift,
+  onDismiss,
+}: Lifted & { toast: Toast; onDismiss(): void }) {
   const palette = usePalette();
   const place = {
-    bottom: useBottomEdge() + SIZE.tabBar + SPACE.medium,
+    bottom: useBottomEdge() + SIZE.tabBar + SPACE.medium + lift,
     backgroundColor: palette[tone === 'bad' ? 'bad' : 'ink'],
   };
   return (
@@ -43,7 +52,7 @@ function ToastBar({ toast: { message, tone = 'good', action }, onDismiss }: { to
   );
 }
 
-export function ToastHost({ children }: { children: ReactNode }) {
+export function ToastHost({ lift, children }: Lifted & { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
   useEffect(() => {
     if (!toast) return;
@@ -57,7 +66,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={setToast}>
       {children}
-      {toast && <ToastBar toast={toast} onDismiss={() => setToast(null)} />}
+      {toast && <ToastBar toast={toast} lift={lift} onDismiss={() => setToast(null)} />}
     </ToastContext>
   );
 }
