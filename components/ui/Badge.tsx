@@ -4,6 +4,7 @@ import { RADIUS, tint, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { Icon } from './Icon';
 import { Inline } from './Layout';
+import { fillOf } from './style-for';
 import { Text } from './Text';
 
 export interface BadgeProps {
@@ -14,7 +15,7 @@ export interface BadgeProps {
 
 export function Badge({ label, tone = 'primary', icon }: BadgeProps) {
   return (
-    <Inline gap="hair" style={[styles.badge, { backgroundColor: tint(usePalette()[tone]) }]}>
+    <Inline gap="hair" style={[styles.badge, fillOf(tint(usePalette()[tone]))]}>
       {icon && <Icon name={icon} size={14} colour={tone} />}
       <Text variant="badge" colour={tone}>
         {label}

@@ -5,6 +5,7 @@ import { RADIUS, SPACE, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { Icon } from './Icon';
 import { Inline } from './Layout';
+import { edgeOf, fillOf } from './style-for';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -36,8 +37,8 @@ export function Button({
       disabled={disabled || busy}
       style={[
         styles.button,
-        variant === 'filled' && { backgroundColor: paint },
-        variant === 'outlined' && { borderWidth: 1, borderColor: paint },
+        variant === 'filled' && fillOf(paint),
+        variant === 'outlined' && [styles.outlined, edgeOf(paint)],
         disabled && styles.disabled,
         style,
       ]}
@@ -67,6 +68,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.small,
     borderRadius: RADIUS.control,
   },
+  outlined: { borderWidth: 1 },
   disabled: { opacity: 0.45 },
   share: { flexGrow: 1, minWidth: '46%', maxWidth: '100%' },
 });

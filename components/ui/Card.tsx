@@ -1,14 +1,16 @@
 import type { ComponentProps } from 'react';
-import { RADIUS, resting } from '@/constants/theme';
+import { RADIUS, resting, type Palette } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { Stack } from './Layout';
+import { styleFor } from './style-for';
 
 export function Card({ style, ...rest }: ComponentProps<typeof Stack>) {
-  const palette = usePalette();
-  return (
-    <Stack
-      style={[{ backgroundColor: palette.card, borderRadius: RADIUS.card, padding: 14 }, resting(palette), style]}
-      {...rest}
-    />
-  );
+  return <Stack style={[cardIn(usePalette()), style]} {...rest} />;
 }
+
+const cardIn = styleFor((palette: Palette) => ({
+  ...resting(palette),
+  backgroundColor: palette.card,
+  borderRadius: RADIUS.card,
+  padding: 14,
+}));

@@ -4,6 +4,7 @@ import { RADIUS, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { Icon } from './Icon';
 import { Inline } from './Layout';
+import { edgeOf, fillOf } from './style-for';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,7 +20,7 @@ interface Props {
 
 export function Chip({ label, selected = false, onPress, icon, tone = 'primary', role = 'checkbox' }: Props) {
   const palette = usePalette();
-  const paint = { backgroundColor: palette[selected ? tone : 'card'], borderColor: palette[selected ? tone : 'line'] };
+  const paint = [fillOf(palette[selected ? tone : 'card']), edgeOf(palette[selected ? tone : 'line'])];
   return (
     <Touchable
       role={role}

@@ -3,6 +3,7 @@ import type { IconName } from '@/constants/icons';
 import { RADIUS, SIZE, tint, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { Icon } from './Icon';
+import { fillOf, styleFor } from './style-for';
 
 export function IconSquare({
   icon,
@@ -13,12 +14,17 @@ export function IconSquare({
   tone?: Tone;
   size?: number;
 }) {
-  const shape = { width: size, height: size, borderRadius: (RADIUS.control * size) / SIZE.iconSquare };
   return (
-    <View
-      style={[shape, { alignItems: 'center', justifyContent: 'center', backgroundColor: tint(usePalette()[tone]) }]}
-    >
+    <View style={[squareOf(size), fillOf(tint(usePalette()[tone]))]}>
       <Icon name={icon} size={Math.round(size * 0.52)} colour={tone} />
     </View>
   );
 }
+
+const squareOf = styleFor((size: number) => ({
+  width: size,
+  height: size,
+  borderRadius: (RADIUS.control * size) / SIZE.iconSquare,
+  alignItems: 'center',
+  justifyContent: 'center',
+}));

@@ -1,5 +1,6 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '@/constants/theme';
+import { styleFor } from './style-for';
 
 interface Props extends ViewProps {
   gap?: keyof typeof SPACE | 'none';
@@ -8,15 +9,16 @@ interface Props extends ViewProps {
 }
 
 export function Stack({ gap = 'medium', fill, style, ...rest }: Props) {
-  return <View style={[gap !== 'none' && { gap: SPACE[gap] }, fill && { flex: 1 }, style]} {...rest} />;
+  return <View style={[gap !== 'none' && gapOf(SPACE[gap]), fill && styles.fill, style]} {...rest} />;
 }
 
 export function Inline({ gap = 'small', wrap, style, ...rest }: Props & { wrap?: boolean }) {
-  return (
-    <Stack
-      gap={gap}
-      style={[{ flexDirection: 'row', alignItems: 'center' }, wrap && { flexWrap: 'wrap' }, style]}
-      {...rest}
-    />
-  );
+  return <Stack gap={gap} style={[styles.inline, wrap && styles.wrap, style]} {...rest} />;
 }
+
+const gapOf = styleFor((gap: number) => ({ gap }));
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});

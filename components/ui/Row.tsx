@@ -6,6 +6,7 @@ import { usePalette } from '@/hooks/use-palette';
 import { Icon } from './Icon';
 import { IconSquare } from './IconSquare';
 import { Stack } from './Layout';
+import { fillOf } from './style-for';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -55,7 +56,7 @@ export function Row({ title, detail, icon, tone, leading, stripe, trailing, acti
         <View style={styles.body}>{content}</View>
       )}
       {action ? <View style={styles.action}>{action}</View> : null}
-      {stripe && <View style={[styles.stripe, { backgroundColor: palette[stripe] }]} />}
+      {stripe && <View style={[styles.stripe, fillOf(palette[stripe])]} />}
     </View>
   );
 }

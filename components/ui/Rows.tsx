@@ -2,14 +2,13 @@ import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, resting } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+import { edgeOf, fillOf } from './style-for';
 
 /** One row's slice of a shared card, so that a long list can draw the card a row at a time. */
 export function RowSlice({ first, last, children }: { first: boolean; last: boolean; children: ReactNode }) {
   const { card, line } = usePalette();
   return (
-    <View
-      style={[{ backgroundColor: card, borderColor: line }, first ? styles.first : styles.later, last && styles.last]}
-    >
+    <View style={[fillOf(card), edgeOf(line), first ? styles.first : styles.later, last && styles.last]}>
       {children}
     </View>
   );

@@ -1,12 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+import { DefaultTheme, ThemeProvider } from 'react-native-paper';
 import { PALETTES, SIZE, tint } from '@/constants/theme';
 import { SchemeContext } from '@/context/scheme';
 
+// Paper's Babel plugin does not know MD3DarkTheme, and would bundle the whole library for it.
 function paperTheme(scheme: keyof typeof PALETTES) {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const { primary, onPrimary, page, card, ink, muted, line, bad, scrim } = PALETTES[scheme];
   const surfaces = { background: page, surface: card, surfaceVariant: line, backdrop: tint(scrim, 0.55) };
   const inks = {
@@ -18,7 +18,7 @@ function paperTheme(scheme: keyof typeof PALETTES) {
     outlineVariant: line,
     error: bad,
   };
-  return { ...base, colors: { ...base.colors, ...surfaces, ...inks } };
+  return { ...DefaultTheme, dark: scheme === 'dark', colors: { ...DefaultTheme.colors, ...surfaces, ...inks } };
 }
 
 /** Follows the system's light or dark setting, and keeps the app to a phone's width on anything wider. */

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { SIZE, tint } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
@@ -24,10 +24,14 @@ export function Touchable({ onPress, role = 'button', style, children, ...rest }
       rippleColor={pressed}
       underlayColor={pressed}
       onPress={() => void onPress()}
-      style={[{ minHeight: SIZE.touch, minWidth: SIZE.touch, justifyContent: 'center' }, style]}
+      style={[styles.target, style]}
       {...rest}
     >
       <>{children}</>
     </TouchableRipple>
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: SIZE.touch, minWidth: SIZE.touch, justifyContent: 'center' },
+});
