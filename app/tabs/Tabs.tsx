@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { enableScreens } from 'react-native-screens';
 import { FloatingTabs } from '@/components/navigation/FloatingTabs';
 import type { TabRoutes } from '@/constants/routes';
 import { useAccount } from '@/hooks/use-account';
@@ -7,6 +8,9 @@ import { ActivitiesScreen } from './ActivitiesScreen';
 import { ClientsScreen } from './ClientsScreen';
 import { DashboardScreen } from './DashboardScreen';
 import { MapScreen } from './MapScreen';
+
+// On by default on phones. Without it a browser goes on styling and painting the tabs behind the open one.
+enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
