@@ -1,5 +1,6 @@
 import { format as formatDate } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { memoize, once } from 'es-toolkit';
 import { DAY, daysBetween, HOUR, localTime, MINUTE, toClockTime, toMinutes } from './local-time';
 import type { Position } from './records/fields';
 
@@ -14,9 +15,14 @@ export interface Habits {
 const METRES_PER_MILE = 1609.344;
 const METRES_PER_FOOT = 0.3048;
 
+// Rows ask for the same few dates, and on Hermes every `toLocaleString` builds a formatter.
+const writerOf = memoize((pattern: string) => memoize((date: string) => formatDate(parseISO(date), pattern)));
+const written = (date: string, pattern: string) => writerOf(pattern)(date);
+const numbers = once(() => new Intl.NumberFormat('en'));
+
 /** "1 night", "1,200 nights". */
 export const counted = (count: number, one: string, many = `${one}s`) =>
-  `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+  `${numbers().format(count)} ${count === 1 ? one : many}`;
 
 export const coordinates = ({ lat, lng }: Position) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
@@ -29,7 +35,7 @@ export function duration(span: number) {
 function distance(metres: number, miles: boolean) {
   const far = metres / (miles ? METRES_PER_MILE : 1000);
   if (far >= (miles ? 0.1 : 0.995))
-    return `${far < 100 ? far.toFixed(1) : Math.round(far).toLocaleString('en')} ${miles ? 'mi' : 'km'}`;
+    return `${far < 100 ? far.toFixed(1) : numbers().format(Math.round(far))} ${miles ? 'mi' : 'km'}`;
   return `${Math.round((miles ? metres / METRES_PER_FOOT : metres) / 10) * 10} ${miles ? 'ft' : 'm'}`;
 }
 
@@ -38,7 +44,6 @@ export type Format = ReturnType<typeof formatFor>;
 /** `date` is `YYYY-MM-DD`, `at` an instant, and `clockTime` is `HH:mm`. */
 export function formatFor({ timezone, clock24, miles, monthFirst }: Habits, now: Date) {
   const today = localTime(now, timezone).date;
-  const written = (date: string, pattern: string) => formatDate(parseISO(date), pattern);
   const dateOf = (at: number) => localTime(at, timezone).date;
   const weekday = (date: string) => written(date, 'EEE');
   const time = (at: number) => clock(toClockTime(localTime(at, timezone).minutes));
