@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import { FloatingTabs } from '@/components/navigation/FloatingTabs';
 import type { TabRoutes } from '@/constants/routes';
 import { useAccount } from '@/hooks/use-account';
@@ -10,7 +10,7 @@ import { DashboardScreen } from './DashboardScreen';
 import { MapScreen } from './MapScreen';
 
 // On by default on phones. Without it a browser goes on styling and painting the tabs behind the open one.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
