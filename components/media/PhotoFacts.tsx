@@ -29,7 +29,7 @@ export function PhotoFacts({ photo }: { photo: Photo }) {
       <Inline gap="none">
         <Stack fill gap="hair" style={{ alignItems: 'flex-start' }}>
           {/* In large type a long caption would leave no room for the photo. */}
-          <ScrollView tabIndex={0} style={{ maxHeight: 104, alignSelf: 'stretch' }}>
+          <ScrollView tabIndex={0} style={{ maxHeight: 112, alignSelf: 'stretch' }}>
             <Text variant="strong" colour={photo.caption ? 'ink' : 'muted'}>
               {photo.caption.replace(/\s+/g, ' ') || 'No caption'}
             </Text>

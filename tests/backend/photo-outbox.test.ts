@@ -22,6 +22,14 @@ async function addPhoto(key, { parent = ['encampments', 'bridge'], jpeg = marked
   await phone.workspace.outbox.save(...photoChanges([staged], ...parent));
 }
 
+async function reportHazard(encampmentId) {
+  const photos = [await stagePhoto(phone.workspace, await markedPhoto(), { key: `at-${encampmentId}` })];
+  const report = { type: 'Waste', description: '', providerIds: ['unlisted'], position: HERE, photos };
+  await phone.workspace.outbox.save(
+    ...hazardChanges(`from-${encampmentId}`, report, { encampmentId, incidentId: null }),
+  );
+}
+
 beforeEach(async () => {
   await freshRegion((region) => [addCamp(region, 'bridge', { by: 'kofi' }), addClient(region, 'rosa')]);
   phone = await openPhone(TEAM.worker);
@@ -120,14 +128,8 @@ test('a coordinator’s removal takes the bytes from server and phones, and the 
 
 test('discarding a hazard report withdraws the photo that went ahead of it, and sending one keeps it', async () => {
   // The server refuses the report from a camp that it does not know, so that one stays queued.
-  for (const encampmentId of ['unknown', 'bridge']) {
-    const photos = [await stagePhoto(phone.workspace, await markedPhoto(), { key: `at-${encampmentId}` })];
-    const report = { type: 'Waste', description: '', providerIds: ['unlisted'], position: HERE, photos };
-    await phone.workspace.outbox.save(
-      ...hazardChanges(`from-${encampmentId}`, report, { encampmentId, incidentId: null }),
-    );
-  }
-  await until(() => phone.workspace.outbox.all().every(({ state }) => state === 'failed'));
+  for (const encampmentId of ['unknown', 'bridge']) await reportHazard(encampmentId);
+  await phone.sent();
   await phone.setSignal('cut');
   await phone.workspace.replica.save();
   await phone.restart();
@@ -143,6 +145,26 @@ test('discarding a hazard report withdraws the photo that went ahead of it, and 
   ]);
   expect(filesOf('at-unknown')).toEqual([]);
 });
+
+test.each(['is still queued', 'has gone ahead'])(
+  'a queued report does not name a removed photo that %s',
+  async (when) => {
+    const { outbox } = phone.workspace;
+    const goesAhead = when === 'has gone ahead';
+    // Until the server knows the camp, it refuses the report.
+    if (!goesAhead) await phone.setSignal('cut');
+    await reportHazard('yard');
+    if (goesAhead) await phone.sent().then(() => phone.setSignal('cut'));
+    await outbox.save(creation('encampments', 'yard', { ...HERE, name: 'Yard', description: '' }));
+    await removePhoto(phone.workspace, 'at-yard');
+
+    await phone.setSignal('good');
+    await phone.sent();
+    expect(outbox.all()).toEqual([]);
+    expect(await allStored('hazardReports')).toMatchObject([{ id: 'from-yard', photoKey: null }]);
+    expect(await allStored('photos')).toMatchObject(goesAhead ? [{ removed: true }] : []);
+  },
+);
 
 test('erasing a client takes their portrait off the phone', async () => {
   await addPhoto('portrait', { parent: ['clients', 'rosa'] });

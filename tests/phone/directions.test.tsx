@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
 import { useKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
 import { fixAt, ROUTE_TO_GROVE } from '@/tests/support/routes';
 import { openApp } from './support/open-app';
 
@@ -40,6 +42,17 @@ test('offline, the dial turns with the phone', async () => {
   expect(dashes()).toEqual([true]);
   act(() => watchHeadingAsync.mock.lastCall[0]({ accuracy: 3, trueHeading: 91, magHeading: 76 }));
   expect(screen.UNSAFE_queryAllByProps({ transform: 'rotate(-90)' })).not.toEqual([]);
+});
+
+test('Google’s map on iOS, which measures dashes in metres, gets few of them on a long line', async () => {
+  const config = Constants.expoConfig;
+  Constants.expoConfig = { ...config, extra: { googleMapsOnIos: true } };
+  gps.moveTo(fixAt(400_000, 0));
+  await openApp({ at: 'directions/clients/rosa' });
+  await reads(/^Straight line only/);
+  const [dash] = screen.UNSAFE_getByType('Polyline').props.lineDashPattern;
+  Constants.expoConfig = config;
+  expect(dash / (Platform.OS === 'ios' ? 10_000 : 8)).toBeCloseTo(1, 1);
 });
 
 test('with location refused, directions say so and start once it is allowed', async () => {
