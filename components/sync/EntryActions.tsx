@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { useWorkspace } from '@/context/session';
 import type { Entry } from '@/domain/changes';
+import { useRecord } from '@/hooks/use-records';
 import { useTask } from '@/hooks/use-task';
 import { Unreachable } from '@/services/failures';
 import { DiscardDialog } from './DiscardDialog';
@@ -9,7 +10,9 @@ import { DiscardDialog } from './DiscardDialog';
 export function EntryActions({ entry }: { entry: Entry }) {
   const { outbox, connection } = useWorkspace();
   const [discarding, setDiscarding] = useState(false);
-  const { id, state } = entry;
+  const { id, state, recordId } = entry;
+  // A completed assessment takes no more changes, so the user's answers can only be copied.
+  const closed = useRecord('assessments', recordId)?.state === 'completed' && state === 'conflict';
   const retry = useTask(async () => {
     if (state !== 'waiting') await outbox.retry(id);
     else if (!(await connection.check())) throw new Unreachable();
@@ -17,13 +20,15 @@ export function EntryActions({ entry }: { entry: Entry }) {
   return (
     <>
       <ButtonRow>
-        <Button
-          variant={state === 'failed' ? 'filled' : 'outlined'}
-          icon={state === 'conflict' ? 'upload-outline' : 'refresh'}
-          label={state === 'conflict' ? 'Use mine' : 'Retry'}
-          busy={retry.busy}
-          onPress={retry.run}
-        />
+        {!closed && (
+          <Button
+            variant={state === 'failed' ? 'filled' : 'outlined'}
+            icon={state === 'conflict' ? 'upload-outline' : 'refresh'}
+            label={state === 'conflict' ? 'Use mine' : 'Retry'}
+            busy={retry.busy}
+            onPress={retry.run}
+          />
+        )}
         <Button
           variant="outlined"
           tone="bad"

@@ -7,6 +7,7 @@ import { bareRegion } from '@/dev/sample/river-county';
 import { TEMPLATES } from '@/dev/sample/templates';
 import { HOUR, localTime } from '@/domain/local-time';
 import { PAGE_SIZE } from '@/domain/queries';
+import { Refusal } from '@/domain/refusal';
 import { chartedMonths } from '@/domain/service-use';
 import { memoryDevice } from '@/tests/support/memory-device';
 import { addClient } from '@/tests/support/records';
@@ -186,6 +187,11 @@ test('answers typed while another device completes the assessment are queued aga
   await sync();
   await sees('The library');
   expect(workspace.outbox.all()).toMatchObject([{ baseRev: 1, fields: { answers: { plan: 'Her sister’s van' } } }]);
+
+  await act(() => workspace.outbox.markRefused(workspace.outbox.all()[0].id, new Refusal('conflict', 'Kept.')));
+  await press('See yours');
+  await sees(/Her sister’s van/);
+  expect(screen.queryByRole('button', { name: 'Use mine' })).toBeNull();
 });
 
 test('offline, completed assessments that the phone lacks are owned up to', async () => {
