@@ -41,11 +41,11 @@ function requireUnplaced(ledger: Ledger, clientIds: string[]) {
     return ledger.get('openReservations', id) ?? [];
   });
   ledger.need(locks.flatMap((lock) => [`reservations/${lock.reservationId}`, `inventory/${lock.inventoryId}`]));
-  for (const { reservationId, inventoryId } of locks) {
+  for (const { reservationId } of locks) {
     const open = ledger.get('reservations', reservationId);
     if (!open || !isOpenState(open.state)) continue;
     if (!isLapsed(ledger, open)) {
-      const { clientId, state } = open;
+      const { clientId, inventoryId, state } = open;
       const has = state === 'requested' ? 'Already has a request for' : 'Already has a place at';
       refuse('already-open', `${has} ${itemOf(ledger, inventoryId).name}`, {
         reservationId,

@@ -7,7 +7,10 @@ interface Books {
   inventory: InventoryItem;
   reservations: Reservation;
   clients: Stored;
-  /** By client id: the lock that keeps a client to one open reservation. */
+  /**
+   * By client id: the lock that keeps a client to one open reservation. Its item is the one first asked for, and
+   * only says what to read early.
+   */
   openReservations: { reservationId: string; inventoryId: string };
   activities: { userId: string; action?: string; result?: object };
 }

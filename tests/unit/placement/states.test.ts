@@ -38,6 +38,15 @@ test('a client has one open reservation, and the refusal names it', () => {
   expect(read(assign(EVENING, 'a')).state).toBe('confirmed');
 });
 
+test('after a request is placed elsewhere, the refusal names the shelter that has the bed', () => {
+  const { act, assign, refusal, request } = openDesk();
+  act(EVENING, 'approveReservation', { ...request(EVENING, 'a'), inventoryId: 'other' });
+  expect(refusal(() => assign(EVENING, 'a'))).toMatchObject({
+    message: 'Already has a place at Other',
+    inventoryId: 'other',
+  });
+});
+
 test.each([
   ['not-reservable', { reservable: false }],
   ['confidential', { confidential: true }],
