@@ -38,6 +38,8 @@ export class Replica {
   private readonly shards = new Map<Kind, Shards<Stored>>();
   /** Ids that this phone wrote and has not yet heard back. */
   private readonly unechoed = new Set<string>();
+  /** When each record was erased. A page of the first sync can still be on its way with an older version. */
+  private readonly erasedAt = new Map<string, number>();
   private readonly erasureListeners = new Set<(erased: RecordKey[]) => void>();
   private readonly inTurn = inOrder();
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -80,14 +82,18 @@ export class Replica {
   /** Takes records and tombstones from the server. */
   receive(kind: Kind, records: Stored[]) {
     const { saved } = tableOf(this.store, kind);
+    // One that is not held counts too: drafts and unsent work outlast the replica at log out.
+    const tombstones = records.filter(({ deleted }) => deleted);
+    for (const { id, updatedAt } of tombstones) this.erasedAt.set(id, updatedAt);
     const news = records.filter((record) => {
       const held = saved.get(record.id);
+      if (record.updatedAt <= (this.erasedAt.get(record.id) ?? -1)) return false;
       if (record.deleted || (this.unechoed.has(record.id) && revOf(record) < revOf(held))) return false;
       this.unechoed.delete(record.id);
       return held?.updatedAt !== record.updatedAt || !isEqual(held, record);
     });
     this.write(kind, news);
-    this.erase(records.flatMap(({ id, deleted }) => (deleted && saved.has(id) ? [{ kind, id }] : [])));
+    this.erase(tombstones.map(({ id }) => ({ kind, id })));
   }
 
   /** Keeps what the server has just accepted from this phone, until its own version arrives. */
