@@ -43,7 +43,7 @@ export const tour: Tour = {
     await page.getByRole('radio', { name: 'Tent' }).click();
     await page.getByLabel('How many months').fill('a few');
     await tap('Complete');
-    await seeWith('still to answer', 'assessment');
+    await seeWith('Question 2: Enter a number', 'assessment');
     await tap('Finish later');
 
     await openTab(page, 'Services');
