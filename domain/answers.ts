@@ -1,7 +1,7 @@
 import { counted } from './format';
 import { DAY } from './local-time';
 import type { InventoryItem, Reservation } from './records/shelter';
-import { untilWords, type Reading } from './stay-words';
+import { RELEASE_WORDS, unitOf, untilWords, type Reading } from './stay-words';
 import { stateNow } from './stays';
 
 /** An older answer is history, and can be read on the client's profile. */
@@ -11,15 +11,20 @@ export const ANSWER_LIFETIME = 14 * DAY;
 export interface Told {
   /** When this phone started to keep track. */
   since: number;
-  /** When each answer was dismissed, by `partyKey`. */
+  /** When each answer was dismissed, by reservation. */
   seen: Record<string, number>;
 }
 
 /** The same for every reservation that was made together. */
 export const partyKey = ({ id, partyIds }: Reservation) => partyIds[0] ?? id;
 
-/** Colleagues' answers to this user's requests, and moves of their stays: one per party, oldest first. */
+/** Colleagues' answers to this user's requests, one per party, and moves and releases of their stays. Oldest first. */
 export function unseenAnswers(reservations: readonly Reservation[], userId: string, { since, seen }: Told, now: Date) {
+  /** The worker may be walking someone to that very bed. */
+  function lostBed({ id, requestedBy, releasedBy, closedAt, arrivedAt }: Reservation) {
+    if (requestedBy !== userId || !releasedBy || releasedBy === userId || arrivedAt || !closedAt) return false;
+    return closedAt > (seen[id] ?? since) && +now - closedAt < DAY;
+  }
   function isNews(answer: Reservation) {
     const { id, wasRequested, movedFromId, requestedBy, decidedBy, decidedAt, state, arrivedAt } = answer;
     if (!(wasRequested || movedFromId) || requestedBy !== userId || !decidedAt || decidedBy === userId) return false;
@@ -28,7 +33,9 @@ export function unseenAnswers(reservations: readonly Reservation[], userId: stri
     const pressing = +now - decidedAt < DAY && (state === 'declined' || (state === 'confirmed' && !arrivedAt));
     return decidedAt >= since || pressing;
   }
-  return reservations.filter(isNews).sort((a, b) => Number(a.decidedAt) - Number(b.decidedAt));
+  return reservations
+    .filter((one) => isNews(one) || lostBed(one))
+    .sort((a, b) => Number(a.decidedAt) - Number(b.decidedAt));
 }
 
 /** An approval is told as it stands now, so nobody walks to a bed that has since gone. */
@@ -38,6 +45,10 @@ export function describeAnswer(answer: Reservation, name: string, item: Inventor
   const state = stateNow(answer, item.checkOut, reading.now, reading.timezone);
   if (state === 'declined') {
     return { state, title: `Declined for ${who}`, detail: [item.name, declineReason].filter(Boolean).join(': ') };
+  }
+  if (answer.releasedBy && releaseReason) {
+    const detail = `${item.name}: ${RELEASE_WORDS[releaseReason]}`;
+    return { state, title: `${name}’s ${unitOf(item)} was released`, detail };
   }
   const title = movedFromId ? `${who} was moved` : `${askedInventoryId ? 'Approved elsewhere' : 'Approved'} for ${who}`;
   if (state === 'confirmed') {

@@ -96,7 +96,8 @@ export const RESERVATION_RULES: Rules<Exclude<ActionName, 'saveInventory' | `${s
     if (!canAssign && stay.requestedBy !== userId) {
       refuse('not-allowed', 'Only a coordinator or the person who asked for this bed can release it');
     }
-    close(ledger, wholeParty ? partyOf(ledger, stay) : [stay], { state: 'cancelled', releaseReason: reason });
+    const leaving = wholeParty ? partyOf(ledger, stay) : [stay];
+    close(ledger, leaving, { state: 'cancelled', releaseReason: reason, releasedBy: userId });
     return { verb: 'released bed', reservationId };
   },
 

@@ -46,6 +46,7 @@ export const DEFAULTS = {
     closedAt: null,
     declineReason: null,
     releaseReason: null,
+    releasedBy: null,
     askedInventoryId: null,
     movedFromId: null,
     wasRequested: false,

@@ -98,6 +98,8 @@ export interface Reservation extends Stored {
   closedAt: number | null;
   declineReason: string | null;
   releaseReason: ReleaseReason | null;
+  /** Null for a move, which opens another stay. */
+  releasedBy: string | null;
   /** The item that was asked for, if the request was placed elsewhere. */
   askedInventoryId: string | null;
   /** The reservation that this one replaced in a move. */

@@ -114,6 +114,8 @@ test('night shift: five people are placed, beds change hands, and the counts sta
     await choice(coordinator, 'No-show').click();
     await button(coordinator, 'Release now').click();
     await dismiss(coordinator, 'Bed released');
+    await expect(news(worker)).toContainText('Rosa’s bed was released');
+    await button(worker, 'Got it').click();
     await expectFree('1 of 3', '0 of 1', '1 of 2');
 
     await button(coordinator, /^1 Request/).click();

@@ -70,6 +70,16 @@ describe('answers', () => {
     expect(unseen(cases, { since: +now, seen: {} })).toEqual(['due']);
   });
 
+  test('include a bed that a colleague released before its client arrived, even after the approval was seen', () => {
+    const gone = { state: 'cancelled', releaseReason: 'no-show', releasedBy: 'cleo', closedAt: +now - 1 };
+    const cases = { gone, read: gone, own: { ...gone, releasedBy: 'wren' }, slept: { ...gone, arrivedAt: 1 } };
+    expect(unseen(cases, { since: 0, seen: { gone: 1, read: +now, own: 1, slept: 1 } })).toEqual(['gone']);
+    expect(describeAnswer(stay(gone), 'Rosa', item, reading('07T19:00'))).toMatchObject({
+      title: 'Rosa’s bed was released',
+      detail: 'Harbor House: No-show',
+    });
+  });
+
   test('never promise a bed that has since gone', () => {
     const { detail } = describeAnswer(stay(answered), 'Rosa', item, reading('08T12:00'));
     expect(detail).toBe('The stay at Harbor House has since ended.');
