@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SignInForm } from '@/components/account/SignInForm';
 import { Stack } from '@/components/ui/Layout';
@@ -9,8 +9,12 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { useBottomEdge } from '@/hooks/use-bottom-clearance';
 import { usePalette } from '@/hooks/use-palette';
 
+/** Below this height the full brand would push Sign in off the screen. */
+const TALL = 700;
+
 export function SignInScreen() {
   const { header, page } = usePalette();
+  const tall = useWindowDimensions().height >= TALL;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -19,7 +23,7 @@ export function SignInScreen() {
       <StatusBar style="light" />
       <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
         <Stack gap="hair" style={styles.brand}>
-          <Mark size={88} />
+          {tall && <Mark size={88} />}
           <Text variant="brand" colour="onHeader" style={{ marginTop: SPACE.small }}>
             Roofward
           </Text>

@@ -1,10 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Layout';
 import { Row } from '@/components/ui/Row';
 import { Rows } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
-import { LARGEST_TEXT, RADIUS, tint } from '@/constants/theme';
+import { RADIUS, tint } from '@/constants/theme';
 import { WEEKDAYS, type Hours } from '@/domain/hours';
 import { describeWeekday, spansWithin, WEEK } from '@/domain/inventory/week';
 import { DAY_MINUTES, localTime } from '@/domain/local-time';
@@ -13,14 +14,25 @@ import { useNow } from '@/hooks/use-now';
 import { usePalette } from '@/hooks/use-palette';
 
 const across = (minutes: number) => `${(minutes / DAY_MINUTES) * 100}%` as const;
-const CHARACTER_WIDTH = 7.4;
+
+/** Gives a column's cells the width of the widest, which keeps the bars between them on one scale. */
+function useColumn() {
+  const [minWidth, setMinWidth] = useState(0);
+  function onLayout({ nativeEvent }: LayoutChangeEvent) {
+    const { width } = nativeEvent.layout;
+    // Rounding to pixels must not widen it again and again.
+    setMinWidth((widest) => (width > widest + 1 ? width : widest));
+  }
+  return { onLayout, style: { minWidth, maxWidth: '55%' } } as const;
+}
 
 /** A bar from midnight to midnight for each day, with the same hours in words beside it. */
 export function HoursChart({ hours }: { hours: Hours }) {
   const { primary, line, lamp, card } = usePalette();
   const { clock } = useFormat();
   const { now, timezone } = useNow();
-  const character = CHARACTER_WIDTH * Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
+  const names = useColumn();
+  const words = useColumn();
   if (!hours) {
     return (
       <Rows>
@@ -31,8 +43,6 @@ export function HoursChart({ hours }: { hours: Hours }) {
 
   const local = localTime(now, timezone);
   const days = WEEK.map((weekday) => ({ weekday, periods: describeWeekday(hours, weekday, clock).split(', ') }));
-  // One width for every day's words keeps the bars on one scale.
-  const width = character * Math.max(...days.flatMap(({ periods }) => periods.map(({ length }) => length)));
   return (
     <Card gap="small">
       {days.map(({ weekday, periods }) => {
@@ -42,9 +52,9 @@ export function HoursChart({ hours }: { hours: Hours }) {
         const spoken = `${WEEKDAYS[weekday]}${today ? ', today' : ''}: ${periods.join(' and ')}`;
         return (
           <Inline key={weekday} accessible role="img" aria-label={spoken}>
-            <Text variant={variant} style={{ width: 4.2 * character }}>
-              {WEEKDAYS[weekday].slice(0, 3)}
-            </Text>
+            <View {...names}>
+              <Text variant={variant}>{WEEKDAYS[weekday].slice(0, 3)}</Text>
+            </View>
             <View style={styles.day}>
               <View style={[styles.track, { backgroundColor: tint(line, 0.6) }]}>
                 {spansWithin(hours, weekday).map(({ start, end }) => (
@@ -58,9 +68,11 @@ export function HoursChart({ hours }: { hours: Hours }) {
                 <View style={[styles.now, { left: across(local.minutes), backgroundColor: lamp, borderColor: card }]} />
               )}
             </View>
-            <Text variant={variant} style={[styles.words, { width }]}>
-              {periods.join('\n')}
-            </Text>
+            <View {...words}>
+              <Text variant={variant} style={styles.words}>
+                {periods.join('\n')}
+              </Text>
+            </View>
           </Inline>
         );
       })}
@@ -73,5 +85,5 @@ const styles = StyleSheet.create({
   track: { height: 10, borderRadius: RADIUS.round, overflow: 'hidden' },
   span: { position: 'absolute', top: 0, bottom: 0 },
   now: { position: 'absolute', width: 7, height: 22, marginLeft: -3.5, borderWidth: 1, borderRadius: RADIUS.round },
-  words: { textAlign: 'right', maxWidth: '55%' },
+  words: { textAlign: 'right' },
 });
