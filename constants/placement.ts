@@ -54,8 +54,5 @@ export const freeTone = ({ free }: Pick<Availability, 'free'>): Tone =>
 /** How long after its tap an action may still take effect. Later, the worker and the client may have parted. */
 export const ACTION_LIFETIME = 5 * MINUTE;
 
-/** News takes no taps for this long, so that one meant for what was there before cannot dismiss it unread. */
-export const NEWS_SETTLING = 700;
-
 /** A longer list of shelters gets a search box. */
 export const SHORT_LIST = 8;

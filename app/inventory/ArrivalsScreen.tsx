@@ -37,7 +37,13 @@ export function ArrivalsScreen() {
         empty={roster.total > 0 ? NO_MATCH : NOBODY}
         sectionOf={(line) => ({ title: titleOf(line), aside: counts[titleOf(line)] })}
         renderItem={(line) => (
-          <RosterRow key={line.id} {...line} withShelter={line.arrival === 'overdue'} onOpen={setOpenId} />
+          <RosterRow
+            key={line.id}
+            {...line}
+            moved={roster.moved}
+            withShelter={line.arrival === 'overdue'}
+            onOpen={setOpenId}
+          />
         )}
       />
       {openId && <ReservationSheet reservationId={openId} onClose={() => setOpenId(null)} />}

@@ -39,7 +39,7 @@ export function PlaceClientScreen({ route: { params } }: ScreenProps<'PlaceClien
   // A worker stands beside the client. A coordinator who changes a placement is usually at a desk.
   const { offers, waiting } = useOffers(party, (changing ? client?.lastSeen : here) ?? client?.lastSeen ?? here);
   const { choose, labelFor, refusal, busyId } = usePlacing(clientId, party, changing?.reservation);
-  const unconfirmed = useUnconfirmed(clientId);
+  const unconfirmed = useUnconfirmed({ clientId });
   const [typed, setTyped] = useState('');
   const sought = useDeferredValue(typed);
   if (client?.id !== clientId) return <MissingRecord kind="clients" />;

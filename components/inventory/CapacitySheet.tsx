@@ -16,6 +16,7 @@ import { describeSpace } from '@/domain/inventory/overview';
 import { LIMITS } from '@/domain/limits';
 import { addDays, laterOf } from '@/domain/local-time';
 import type { InventoryItem } from '@/domain/records/shelter';
+import { Refusal } from '@/domain/refusal';
 import { unitOf } from '@/domain/stay-words';
 import { useReading } from '@/hooks/placement/use-reading';
 import { useTask } from '@/hooks/use-task';
@@ -38,7 +39,9 @@ function CapacityForm({ item, onClose }: Props) {
   const { night: tonight, capacity } = availability(item, now, timezone);
   const [chosen, setChosen] = useState({ sign: 1, amount: 5, from: tonight, to: tonight, dated: false });
   const choose = (part: Partial<typeof chosen>) => setChosen({ ...chosen, ...part });
-  const { sign, amount, from, to, dated } = chosen;
+  const { sign, amount, dated } = chosen;
+  // The night may turn while the sheet is open.
+  const { from, to } = dated ? chosen : { from: tonight, to: laterOf(chosen.to, tonight) };
   const change = { from, to, delta: sign * amount };
   const problems = changeProblems(item, change, tonight);
   const sound = Object.keys(problems).length === 0;
@@ -46,10 +49,18 @@ function CapacityForm({ item, onClose }: Props) {
   const units = `${unitOf(item)}s`;
   const nights = range(NIGHTS_OFFERED).map((ahead) => addDays(tonight, ahead));
 
+  /** An open sheet would hide the late answer and invite a second Save, which would open the same beds twice. */
+  function leaveUnanswered(error: unknown) {
+    if (!(error instanceof Refusal && error.reason === 'unconfirmed')) throw error;
+    toast({ message: error.message, tone: 'info' });
+  }
+
   const { run, busy, error } = useTask(
     async () => {
-      await performAction(workspace, 'addCapacityChange', { inventoryId: item.id, change });
-      toast({ message: `Saved: ${describeChange(change, tonight, format)}` });
+      await performAction(workspace, 'addCapacityChange', { inventoryId: item.id, change }).then(
+        () => toast({ message: `Saved: ${describeChange(change, tonight, format)}` }),
+        leaveUnanswered,
+      );
       onClose();
     },
     { inline: true },

@@ -1,4 +1,5 @@
 import { CallButton } from '@/components/placement/CallButton';
+import { UnconfirmedNotice } from '@/components/placement/UnconfirmedNotice';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline, Stack } from '@/components/ui/Layout';
@@ -52,6 +53,7 @@ export function ItemSummary({ item, over }: { item: InventoryItem; over: number 
   return (
     <>
       <ItemActions item={item} />
+      <UnconfirmedNotice inventoryId={item.id} />
       {item.confidential && (
         <Notice
           tone="primary"

@@ -63,7 +63,9 @@ export function ItemViews({ item, tonight, summary }: { item: InventoryItem; ton
         cards={!onRoster}
         source={roster.source}
         empty={roster.total > 0 ? NO_MATCH : NOBODY}
-        renderItem={(line) => ('arrival' in line ? <RosterRow key={line.id} {...line} onOpen={setOpenId} /> : panel)}
+        renderItem={(line) =>
+          'arrival' in line ? <RosterRow key={line.id} {...line} moved={roster.moved} onOpen={setOpenId} /> : panel
+        }
       />
       {openId && <ReservationSheet reservationId={openId} onClose={() => setOpenId(null)} />}
     </>

@@ -11,9 +11,9 @@ import { expectedWords } from '@/domain/stay-words';
 import { useReading } from '@/hooks/placement/use-reading';
 import { useReservationActions } from '@/hooks/placement/use-reservation-actions';
 
-type Props = RosterLine & { withShelter?: boolean; onOpen(reservationId: string): void };
+type Props = RosterLine & { withShelter?: boolean; moved: boolean; onOpen(reservationId: string): void };
 
-function DueRow({ id, name, reservation, item, arrival, withShelter, onOpen }: Props) {
+function DueRow({ id, name, reservation, item, arrival, withShelter, moved, onOpen }: Props) {
   const reading = useReading();
   const { markArrived, busy, refusal } = useReservationActions(reservation, item);
   const { label, tone } = ARRIVAL_LOOKS[arrival];
@@ -30,7 +30,7 @@ function DueRow({ id, name, reservation, item, arrival, withShelter, onOpen }: P
           variant="outlined"
           icon="account-check"
           label={`Mark ${name} arrived`}
-          disabled={Boolean(busy)}
+          disabled={moved || Boolean(busy)}
           onPress={markArrived}
         />
       }

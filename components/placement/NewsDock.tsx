@@ -1,12 +1,12 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { IconSquare } from '@/components/ui/IconSquare';
 import { Inline, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { Look } from '@/constants/icons';
-import { NEWS_SETTLING } from '@/constants/placement';
 import { SIZE, SPACE } from '@/constants/theme';
+import { useSettled } from '@/hooks/placement/use-settling';
 import { useBottomEdge } from '@/hooks/use-bottom-clearance';
 import { usePalette } from '@/hooks/use-palette';
 import { lightHaptic, successHaptic } from '@/services/haptics';
@@ -27,11 +27,8 @@ export function NewsDock({ icon, tone, title, detail, more, onOpen, onSeen }: Pr
   const spoken = `${title}. ${detail}`;
   useEffect(() => void AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
   useEffect(() => (tone === 'good' ? successHaptic() : lightHaptic()), [tone]);
-  const [settling, setSettling] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettling(false), NEWS_SETTLING);
-    return () => clearTimeout(timer);
-  }, []);
+  // A tap meant for what was there before must not dismiss it unread.
+  const settling = useSettled(false, true);
 
   function open() {
     onSeen();

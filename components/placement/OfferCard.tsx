@@ -9,11 +9,10 @@ import { useReading } from '@/hooks/placement/use-reading';
 import { useGo } from '@/hooks/use-go';
 import { CallButton } from './CallButton';
 import { CardHead } from './CardHead';
+import { DoorBadge } from './DoorBadge';
 import { FreeCount } from './FreeCount';
 import { ReasonBadges } from './ReasonBadges';
 import { ShelterDirections } from './ShelterDirections';
-
-const SHUT = { ended: 'Past last intake', closed: 'Closed tonight' };
 
 interface Props {
   offer: Offer;
@@ -46,7 +45,7 @@ export function OfferCard({ offer, waiting, label, busy, onChoose }: Props) {
         <Inline wrap style={{ gap: 6 }}>
           {item.confidential && <Badge icon="shield-lock-outline" label="Phone referral only" />}
           <ReasonBadges reasons={reasons} />
-          {intake !== 'possible' && <Badge tone="waiting" icon="door-closed" label={SHUT[intake]} />}
+          <DoorBadge state={intake} />
         </Inline>
       )}
       {item.confidential ? (
@@ -60,7 +59,7 @@ export function OfferCard({ offer, waiting, label, busy, onChoose }: Props) {
           <ShelterDirections item={item} />
           <Button
             label={label}
-            variant={hasRoom && mismatches === 0 ? 'filled' : 'outlined'}
+            variant={hasRoom && mismatches === 0 && intake === 'possible' ? 'filled' : 'outlined'}
             busy={busy}
             onPress={onChoose}
             style={{ flex: 1 }}

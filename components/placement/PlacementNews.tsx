@@ -4,7 +4,7 @@ import { describeAnswer } from '@/domain/answers';
 import { shortName } from '@/domain/records/people';
 import type { Reservation } from '@/domain/records/shelter';
 import { useAnswers } from '@/hooks/placement/use-answers';
-import { useUnattended } from '@/hooks/placement/use-attempts';
+import { useLateOutcomes } from '@/hooks/placement/use-attempts';
 import { useReading } from '@/hooks/placement/use-reading';
 import { useGo } from '@/hooks/use-go';
 import { useRecord } from '@/hooks/use-records';
@@ -44,9 +44,8 @@ function LateOutcome({ attempt, outcome, ...turn }: Turn & { attempt: Attempt; o
 
 /** Tells the user, on any screen, of answers to their requests and of outcomes that came late. */
 export function PlacementNews() {
-  const { attempts, forget } = useUnattended();
+  const { settled, forget } = useLateOutcomes();
   const { answers, markSeen } = useAnswers();
-  const settled = attempts.filter(({ outcome }) => outcome);
   const more = settled.length + answers.length - 1;
   const [[attempt], [answer]] = [settled, answers];
   if (attempt?.outcome) {

@@ -20,13 +20,14 @@ export interface ActionsProps {
   onLeave?(): void;
 }
 
-export function RequestActions({ reservation, item, onLeave }: ActionsProps) {
+export function RequestActions({ reservation, item, onLeave, disabled }: ActionsProps & { disabled?: boolean }) {
   const go = useGo();
   const { user } = useAccount();
   const [declining, setDeclining] = useState(false);
-  const { busy, refusal, approve, decline, cancel } = useReservationActions(reservation, item, onLeave);
+  const { who, busy, refusal, approve, decline, cancel } = useReservationActions(reservation, item, onLeave);
   const reading = useReading();
-  const hasRoom = availability(item, reading.now, reading.timezone).free >= Math.max(1, reservation.partyIds.length);
+  const { free } = availability(item, reading.now, reading.timezone);
+  const hasRoom = item.reservable && free >= Math.max(1, reservation.partyIds.length);
   const isMine = reservation.requestedBy === user.id;
   const notices = (
     <>
@@ -51,6 +52,7 @@ export function RequestActions({ reservation, item, onLeave }: ActionsProps) {
               icon="check"
               variant={hasRoom ? 'filled' : 'outlined'}
               busy={busy === 'approveReservation'}
+              disabled={disabled}
               onPress={approve}
             />
             <Button label="Decline" variant="outlined" onPress={() => setDeclining(true)} />
@@ -68,11 +70,12 @@ export function RequestActions({ reservation, item, onLeave }: ActionsProps) {
           label="Cancel request"
           variant={user.canAssign ? 'plain' : 'outlined'}
           busy={busy === 'cancelReservation'}
+          disabled={disabled}
           onPress={cancel}
         />
       )}
       {declining && (
-        <Sheet title="Decline" subtitle={item.name} onClose={() => setDeclining(false)}>
+        <Sheet title="Decline" subtitle={`${who} · ${item.name}`} onClose={() => setDeclining(false)}>
           {notices}
           <DeclineForm busy={busy === 'declineReservation'} onDecline={decline} />
         </Sheet>

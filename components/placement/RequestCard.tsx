@@ -19,13 +19,14 @@ import { useGo } from '@/hooks/use-go';
 import { usePalette } from '@/hooks/use-palette';
 import { useRecord, useStaffName } from '@/hooks/use-records';
 import { CardHead } from './CardHead';
+import { DoorBadge } from './DoorBadge';
 import { FreeCount } from './FreeCount';
 import { NeedBadges } from './NeedBadges';
 import { ReasonBadges } from './ReasonBadges';
 import { RequestActions } from './RequestActions';
 
 /** One request in the queue, with all that is needed to answer it. */
-export function RequestCard({ request }: { request: Reservation }) {
+export function RequestCard({ request, moved }: { request: Reservation; moved: boolean }) {
   const go = useGo();
   const reading = useReading();
   const { now, timezone, format } = reading;
@@ -38,8 +39,9 @@ export function RequestCard({ request }: { request: Reservation }) {
   const [client] = party;
   const name = client && party.length === 1 ? clientName(client) : partyName(party);
   const needs = party.flatMap((person) => person.needs);
-  const { reasons, free } = offerOf(item, { party, from: null, now, timezone });
+  const { reasons, free, intake } = offerOf(item, { party, from: null, now, timezone });
   const warnings = reasons.filter(({ verdict }) => verdict !== 'yes');
+  const door = item.reservable ? intake : 'retired';
   return (
     <Card role="group" aria-label={name} style={{ gap: 10 }}>
       <CardHead onPress={() => go.to('Client', { id: request.clientId, tab: 'placements' })}>
@@ -57,16 +59,17 @@ export function RequestCard({ request }: { request: Reservation }) {
             <Text variant="strong">{item.name}</Text>
             <Text variant="secondary">{describeToday(item.hours, now, timezone, format.clock)}</Text>
           </Stack>
-          <FreeCount free={free} />
+          {item.reservable && <FreeCount free={free} />}
         </Inline>
-        {warnings.length > 0 && (
+        {(warnings.length > 0 || door !== 'possible') && (
           <Inline wrap style={{ gap: 6 }}>
             <ReasonBadges reasons={warnings} />
+            <DoorBadge state={door} />
           </Inline>
         )}
       </Touchable>
       {/* The list reuses cards, and one request's refusal must not show on another. */}
-      <RequestActions key={request.id} reservation={request} item={item} />
+      <RequestActions key={request.id} reservation={request} item={item} disabled={moved} />
     </Card>
   );
 }

@@ -21,7 +21,7 @@ export function StayActions({ reservation: stay, item, onLeave }: ActionsProps) 
   const reading = useReading();
   const [asking, setAsking] = useState<'release' | 'last-night' | null>(null);
   const stopAsking = () => setAsking(null);
-  const { busy, refusal, ...acts } = useReservationActions(stay, item, () => {
+  const { who, busy, refusal, ...acts } = useReservationActions(stay, item, () => {
     stopAsking();
     onLeave?.();
   });
@@ -70,7 +70,11 @@ export function StayActions({ reservation: stay, item, onLeave }: ActionsProps) 
         </ButtonRow>
       )}
       {asking && (
-        <Sheet title={asking === 'release' ? release : 'Set last night'} subtitle={item.name} onClose={stopAsking}>
+        <Sheet
+          title={asking === 'release' ? release : 'Set last night'}
+          subtitle={`${who} · ${item.name}`}
+          onClose={stopAsking}
+        >
           {notices}
           {asking === 'release' ? (
             <ReleaseForm inParty={stay.partyIds.length > 0} busy={Boolean(busy)} onRelease={acts.release} />

@@ -1,12 +1,12 @@
 import { Notice } from '@/components/ui/Notice';
 import { describeAction } from '@/domain/action-words';
-import { useUnconfirmed } from '@/hooks/placement/use-attempts';
+import { useUnconfirmed, type Subject } from '@/hooks/placement/use-attempts';
 import { useRecord } from '@/hooks/use-records';
 
-/** Shows for as long as something done for this client has had no answer. */
-export function UnconfirmedNotice({ clientId }: { clientId: string }) {
-  const attempt = useUnconfirmed(clientId);
-  const client = useRecord('clients', clientId);
+/** Shows for as long as something done for this client or item has had no answer. */
+export function UnconfirmedNotice(subject: Subject) {
+  const attempt = useUnconfirmed(subject);
+  const client = useRecord('clients', subject.clientId);
   const item = useRecord('inventory', attempt?.inventoryId);
   if (!attempt) return null;
   return (

@@ -4,6 +4,7 @@ import { useWorkspace } from '@/context/session';
 import { liveStays, rosterOf, searchRoster } from '@/domain/inventory/roster';
 import type { Query } from '@/domain/queries';
 import { clientName, type Client } from '@/domain/records/people';
+import { useRowsMoved } from '@/hooks/placement/use-settling';
 import { useNow } from '@/hooks/use-now';
 import { useQuery } from '@/hooks/use-query';
 import { useRecords } from '@/hooks/use-records';
@@ -30,5 +31,6 @@ export function useRoster(query: Query<'reservations'>) {
   );
   const names = useSyncExternalStore(clients.subscribe, namesNow);
   const everyone = useMemo(() => rosterOf(stays, names, now, timezone), [stays, names, now, timezone]);
-  return { lines: searchRoster(everyone, search), total: everyone.length, source, search, setSearch };
+  const moved = useRowsMoved(everyone);
+  return { lines: searchRoster(everyone, search), total: everyone.length, moved, source, search, setSearch };
 }

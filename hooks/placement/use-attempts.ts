@@ -1,13 +1,19 @@
 import { useStore } from 'zustand';
 import { useWorkspace } from '@/context/session';
-import { attemptsOf } from '@/services/placement/attempts';
+import { attemptsOf, type Intent } from '@/services/placement/attempts';
 
-/** The actions whose answer did not come while the user waited. Those with an `outcome` have it now. */
-export function useUnattended() {
+/** The actions that were answered after the user had stopped waiting. */
+export function useLateOutcomes() {
   const { all, forget } = attemptsOf(useWorkspace());
-  return { attempts: useStore(all).filter(({ unattended }) => unattended), forget };
+  return { settled: useStore(all).filter(({ unattended, outcome }) => unattended && outcome), forget };
 }
 
-/** An action for this client that may or may not have happened. */
-export const useUnconfirmed = (clientId: string) =>
-  useUnattended().attempts.find((attempt) => attempt.clientId === clientId && !attempt.outcome);
+/** The actions that may or may not have happened. */
+export const useUnanswered = () =>
+  useStore(attemptsOf(useWorkspace()).all).filter(({ slow, unattended, outcome }) => (slow || unattended) && !outcome);
+
+/** A client, or with no client an item itself. */
+export type Subject = Pick<Intent, 'clientId' | 'inventoryId'>;
+
+export const useUnconfirmed = ({ clientId, inventoryId }: Subject) =>
+  useUnanswered().find((attempt) => attempt.clientId === clientId && (clientId || attempt.inventoryId === inventoryId));

@@ -1,17 +1,21 @@
 import { upperFirst } from 'es-toolkit';
 import { useToast, type Toast } from '@/context/toast';
+import { partyName } from '@/domain/action-words';
 import type { ActionResult } from '@/domain/placement/actions';
 import type { InventoryItem, ReleaseReason, Reservation } from '@/domain/records/shelter';
 import { unitOf, untilWords } from '@/domain/stay-words';
 import { useFormat } from '@/hooks/use-format';
 import { successHaptic } from '@/services/haptics';
 import { useAction } from './use-action';
+import { useClients, useCompanionIds } from './use-party';
 
 /** Everything that can be done to one request or stay. Each resolves with whether it was done. */
 export function useReservationActions(reservation: Reservation, item: InventoryItem, onDone?: () => void) {
   const { act, busy, refusal } = useAction();
   const toast = useToast();
   const format = useFormat();
+  const companionIds = useCompanionIds(reservation);
+  const who = partyName(useClients([reservation.clientId, ...companionIds]));
   const reservationId = reservation.id;
   const until = ({ endDate = reservation.endDate }: ActionResult) => untilWords(endDate, item, format);
 
@@ -33,20 +37,22 @@ export function useReservationActions(reservation: Reservation, item: InventoryI
   const undoArrival = () => tell(act('markArrival', { reservationId, arrived: false }), () => 'Arrival undone');
 
   return {
+    who,
     busy,
     refusal,
     undoArrival,
     markArrived: () =>
       tell(act('markArrival', { reservationId }), () => ({
-        message: 'Marked as arrived',
+        message: `${who} has arrived`,
         action: { label: 'Undo', onPress: undoArrival },
       })),
     approve: () =>
       tell(act('approveReservation', { reservationId }), (result) => {
         successHaptic();
-        return `Approved: ${item.name}, ${until(result)}`;
+        return `Approved for ${who}: ${item.name}, ${until(result)}`;
       }),
-    decline: (reason: string) => tell(act('declineReservation', { reservationId, reason }), () => 'Request declined'),
+    decline: (reason: string) =>
+      tell(act('declineReservation', { reservationId, reason }), () => `Declined for ${who}`),
     cancel: () => tell(act('cancelReservation', { reservationId }), () => 'Request cancelled'),
     extend: () => tell(act('extendReservation', { reservationId }), extended),
     release: (reason: ReleaseReason, wholeParty: boolean) =>

@@ -28,6 +28,8 @@ export interface Attempt extends Intent {
   at: number;
   /** No screen is waiting for it any more. */
   unattended: boolean;
+  /** It has taken long enough to say so, even while a screen still waits. */
+  slow?: boolean;
   outcome?: Outcome;
 }
 
@@ -107,6 +109,7 @@ export const attemptsOf = perWorkspace(({ server, connection, clock, unsent: { v
       return { ...pursue(attempt, vault.set([FOLDER + attempt.id, attempt]).catch(noop)), joined: false };
     },
 
+    markSlow: (id: string) => update(id, { slow: true }),
     leave: (id: string) => update(id, { unattended: true }),
 
     /** Call once the user has been told. If the disk refuses, they are merely told again at the next launch. */

@@ -45,7 +45,9 @@ async function sendClientsFirst(workspace: Workspace, clientIds: (string | undef
 async function attend(workspace: Workspace, intent: Intent) {
   const attempts = attemptsOf(workspace);
   const { id, pursuit, joined } = await attempts.begin(intent);
+  const slow = setTimeout(() => attempts.markSlow(id), TIMINGS.slowRequest);
   const outcome = await whileConnected(workspace, pursuit);
+  clearTimeout(slow);
   if (!outcome) {
     attempts.leave(id);
     throw new Refusal('unconfirmed', UNCONFIRMED);

@@ -118,7 +118,7 @@ test('a roster of 500 draws a screenful, finds a name, and marks an arrival only
   expect(await screen.findByText('Connect to continue')).toBeOnTheScreen();
   await setOnline(true);
   await press('Mark Zora arrived');
-  await screen.findByText('Marked as arrived');
+  await screen.findByText('Zora has arrived');
   expect(region.get('reservations', id).arrivedAt).toEqual(expect.any(Number));
 });
 

@@ -67,7 +67,7 @@ test('a coordinator marks an arrival, sets the last night, is refused a move and
   const { region } = await openApp({ at: 'client/marcus', login: coordinator });
   const { startDate } = latestOf(region, 'marcus');
   await press('Mark arrived');
-  await sees('Marked as arrived');
+  await sees('Marcus has arrived');
 
   await press('Set last night');
   await press('7 nights', screen, 'radio');
