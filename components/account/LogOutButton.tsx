@@ -4,8 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { useSession } from '@/context/session';
 import { counted } from '@/domain/format';
+import { useUnanswered } from '@/hooks/placement/use-attempts';
 import { useGo } from '@/hooks/use-go';
-import { useOnline } from '@/hooks/use-online';
 import { useOutbox } from '@/hooks/use-outbox';
 import { useTask } from '@/hooks/use-task';
 
@@ -18,6 +18,7 @@ interface WarningProps {
 function Warning({ unsent, onLogOut, onClose }: WarningProps) {
   const go = useGo();
   const [discarding, setDiscarding] = useState(false);
+  const unanswered = useUnanswered().length;
   const changes = counted(unsent, 'change');
   const stay = <Button variant="plain" label="Stay signed in" onPress={onClose} />;
 
@@ -27,10 +28,12 @@ function Warning({ unsent, onLogOut, onClose }: WarningProps) {
   }
 
   if (unsent === 0) {
-    const message = 'Everything has been sent. You will need a connection to sign in again.';
+    const standing =
+      unanswered > 0 ? `Still waiting for an answer to ${counted(unanswered, 'action')}.` : 'Everything has been sent.';
+    const message = `${standing} You will need your password and a connection to sign in again.`;
     return (
       <Dialog icon="logout" title="Log out?" message={message} onDismiss={onClose}>
-        <Button label="Log out" onPress={onLogOut} />
+        <Button label="Log out now" onPress={onLogOut} />
         {stay}
       </Dialog>
     );
@@ -60,10 +63,9 @@ function Warning({ unsent, onLogOut, onClose }: WarningProps) {
   );
 }
 
-/** Asks first if work is unsent, or if there is no connection to sign in again with. */
+/** Always asks first: logging out empties the phone, and filling it again takes a good signal. */
 export function LogOutButton() {
   const unsent = useOutbox().length;
-  const online = useOnline();
   const [warning, setWarning] = useState(false);
   const { run, busy } = useTask(useSession().logOut);
 
@@ -74,12 +76,7 @@ export function LogOutButton() {
 
   return (
     <>
-      <StripButton
-        icon="logout"
-        label="Log out"
-        busy={busy}
-        onPress={() => (unsent > 0 || !online ? setWarning(true) : logOut())}
-      />
+      <StripButton icon="logout" label="Log out" busy={busy} onPress={() => setWarning(true)} />
       {warning && <Warning unsent={unsent} onLogOut={logOut} onClose={() => setWarning(false)} />}
     </>
   );

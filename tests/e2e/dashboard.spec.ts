@@ -145,6 +145,6 @@ test('dashboard: filters and search in a long list, with the account, support an
   await page.evaluate(() => void (window.open = (url) => void (window.opened = url)));
   await button(page, 'Contact support').click();
   expect(await page.evaluate(() => window.opened)).toContain(`mailto:${TEST_REGION.supportContact}?subject=Roofward`);
-  await button(page, 'Log out').click();
+  for (const name of ['Log out', 'Stay signed in', 'Log out', 'Log out now']) await button(page, name).click();
   await expect(button(page, 'Sign in')).toBeVisible();
 });
