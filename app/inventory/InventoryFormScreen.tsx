@@ -6,6 +6,7 @@ import { HoursFields } from '@/components/inventory/HoursFields';
 import { Retirement } from '@/components/inventory/Retirement';
 import { SaveProblems } from '@/components/inventory/SaveProblems';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Later } from '@/components/ui/Later';
 import { MissingRecord } from '@/components/ui/MissingRecord';
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenProps } from '@/constants/routes';
@@ -29,9 +30,11 @@ function Editor({ item }: { item?: InventoryItem }) {
     >
       <BasicsFields control={control} isNew={!item} />
       <HoursFields control={control} />
-      <ContactFields control={control} />
-      <FactFields control={control} />
-      {item && <Retirement item={item} onDone={go.back} />}
+      <Later>
+        <ContactFields control={control} />
+        <FactFields control={control} />
+        {item && <Retirement item={item} onDone={go.back} />}
+      </Later>
     </FormScreen>
   );
 }
