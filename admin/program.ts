@@ -5,7 +5,7 @@ import { clientCommands } from './clients/commands';
 import { environmentCommands } from './environments/commands';
 import { importCommands } from './imports/commands';
 import { staffCommands } from './staff/commands';
-import { buildStreets } from './streets/command';
+import { streetsCommand } from './streets/command';
 
 function createProgram() {
   const program = new Command('npm run admin --').description('Sets up and runs Roofward’s regions.').exitOverride();
@@ -17,9 +17,9 @@ function createProgram() {
         async () => (await import('./release/deploy')).deploy,
       ),
       ...environmentCommands(),
-      buildStreets,
+      streetsCommand(),
     ],
-    'Imports:': importCommands(),
+    'Lists:': importCommands(),
     'Staff:': staffCommands(),
     'Clients and reports:': clientCommands(),
   };

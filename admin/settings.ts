@@ -18,13 +18,13 @@ const matching = (pattern: RegExp, advice: string) => z.string().regex(pattern, 
 const key = matching(/^[\w-]+$/, 'Paste the key, with no spaces');
 const location = matching(/^[a-z]+(-[a-z]+)?\d+$/, 'Use a Google Cloud location, such as us-central1');
 
-// It names a database and, after the trigger's own name, a function. Both have length limits.
+// It names a database and, after the trigger's own name, a Cloud Run service, which has at most 49 characters.
 const environmentId = matching(
-  /^[a-z][a-z\d-]{2,28}[a-z\d]$/,
-  'Use 4 to 30 lower-case letters, digits and dashes, starting with a letter',
+  /^[a-z][a-z\d-]{2,26}[a-z\d]$/,
+  'Use 4 to 28 lower-case letters, digits and dashes, starting with a letter',
 );
 
-const schema = z.strictObject({
+const fields = z.strictObject({
   firebase: z.object({
     projectId: matching(/^[a-z][a-z\d-]{4,28}[a-z\d]$/, 'Use the project’s id, not its name'),
     apiKey: key,
@@ -56,6 +56,18 @@ const schema = z.strictObject({
     })
     .optional(),
   webhookSecret: matching(/^\S{32,}$/, 'Use at least 32 characters, with no spaces').optional(),
+});
+
+const isPlaceholder = (value = '') => value.startsWith('your-');
+
+// A key left as in the example would build without complaint, and give a blank map or no sign-in.
+const schema = fields.superRefine(({ firebase, ios, android }, context) => {
+  if (isPlaceholder(firebase.projectId)) return;
+  const keys = { 'firebase.apiKey': firebase.apiKey, 'ios.mapsKey': ios.mapsKey, 'android.mapsKey': android.mapsKey };
+  for (const [name, value] of Object.entries(keys)) {
+    if (isPlaceholder(value))
+      context.addIssue({ code: 'custom', path: name.split('.'), message: 'This is still the example’s key' });
+  }
 });
 
 export type Settings = z.infer<typeof schema>;

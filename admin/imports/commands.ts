@@ -25,11 +25,17 @@ const importCommand = <F extends string, Item extends object>(
     .option('--map <field=column>', 'read a field from this column, or with "field=" leave it out (repeatable)', pairs)
     .option('--only <column=value>', 'take only the rows with this value (repeatable)', pairs)
     .option('--sheet <name>', 'the sheet to read, if several hold a list')
-    .option('--encoding <name>', 'such as windows-1252, if letters come out wrong');
+    .option('--encoding <name>', 'such as macintosh or windows-1250, for text that is not UTF-8');
 
 export const importCommands = () => [
   importCommand('import-inventory', 'add or update shelters and other inventory', () => import('./inventory')),
   importCommand('import-staff', 'add or update staff; newcomers get a password email', () => import('./staff')),
   importCommand('import-providers', 'add or update who receives hazard notices', () => import('./providers')),
   importCommand('import-templates', 'add or update assessment templates', () => import('./templates')),
+  environmentCommand('remove-provider', 'stop offering a provider for hazard notices', async () =>
+    (await import('./named-lists')).removeFrom('providers'),
+  ).argument('<name>'),
+  environmentCommand('remove-template', 'stop offering an assessment; those begun are kept', async () =>
+    (await import('./named-lists')).removeFrom('assessmentTemplates'),
+  ).argument('<title>'),
 ];

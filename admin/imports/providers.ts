@@ -49,5 +49,5 @@ export const importer: Importer<keyof typeof HEADINGS, Pick<Provider, 'name' | '
 
   toLine: ({ name, contactChannel }) => [name, contactChannel],
   summarise: (items) => counted(items.length, 'provider'),
-  store: async ({ db }, items) => (await import('./store-by-name')).storeByName(db, 'providers', 'name', items),
+  store: async ({ db }, items) => (await import('./named-lists')).storeByName(db, 'providers', items),
 };

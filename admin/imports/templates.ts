@@ -70,6 +70,5 @@ export const importer: Importer<Column, Template> = {
 
   toLine: ({ title, questions }) => [title, counted(questions.length, 'question')],
   summarise: (items) => counted(items.length, 'template'),
-  store: async ({ db }, items) =>
-    (await import('./store-by-name')).storeByName(db, 'assessmentTemplates', 'title', items),
+  store: async ({ db }, items) => (await import('./named-lists')).storeByName(db, 'assessmentTemplates', items),
 };

@@ -13,9 +13,10 @@ const FORBIDDEN = {
   'an emulator project': /['"`/]demo-(?!project\b)[a-z][\w-]+/,
 };
 
-const contraband = (text: string, where: string) =>
+/** An organisation may well call an environment of its own `demo-city`. */
+const contraband = (text: string, where: string, { environments }: Settings) =>
   Object.entries(FORBIDDEN).flatMap(([what, pattern]) => {
-    const [found] = pattern.exec(text) ?? [];
+    const found = text.match(new RegExp(pattern, 'g'))?.find((match) => !environments.includes(match.slice(1)));
     return found ? `${where} holds ${what}: ${found}` : [];
   });
 
@@ -28,11 +29,11 @@ const strays = (sourceMap: string, where: string) =>
 
 /** Fails if anything that exists only for development is in the settings or in a bundle under `folder`. */
 export async function inspectRelease(folder: string, settings: Settings) {
-  const findings = contraband(JSON.stringify(settings), 'The settings file');
+  const findings = contraband(JSON.stringify(settings), 'The settings file', settings);
   const bundles = (await readdir(folder, { recursive: true })).filter((name) => name.endsWith('.js'));
   for (const name of bundles) {
     const read = (ending = '') => readFile(path.join(folder, name + ending), 'utf8');
-    findings.push(...contraband(await read(), name), ...strays(await read('.map'), name));
+    findings.push(...contraband(await read(), name, settings), ...strays(await read('.map'), name));
   }
   if (findings.length > 0) throw new Error(`This is not fit to release:\n${findings.join('\n')}`);
   return bundles;

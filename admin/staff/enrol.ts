@@ -52,6 +52,7 @@ export async function enrol(target: Target, recruits: Recruit[]) {
     ids.set(email, (await (id ? auth().updateUser(id, details) : auth().createUser(details))).uid);
   });
 
+  const disabled = new Set(accounts.flatMap((account) => (account.disabled ? account.uid : [])));
   const batch = db.batch();
   const fates = recruits.map((recruit) => {
     const id = String(ids.get(recruit.email));
@@ -59,13 +60,13 @@ export async function enrol(target: Target, recruits: Recruit[]) {
     const fate = fateOf(here.get(id), standing);
     const admission = {
       environmentId: environment.id,
-      active: true,
+      active: !disabled.has(id),
       signedOutAt: unproven.has(id) ? FieldValue.serverTimestamp() : null,
     };
     if (fate === 'added') batch.create(db.doc(`users/${id}`), stamped({ ...standing, ...admission }));
     if (fate === 'updated') batch.update(db.doc(`users/${id}`), stamped(standing));
     if (fate !== 'unchanged') batch.set(db.doc(`staff/${id}`), stamped({ displayName: standing.displayName }));
-    if (here.get(id)?.active === false) say(`${recruit.email} stays disabled. Use enable to let them back in.`);
+    if (!(here.get(id) ?? admission).active) say(`${recruit.email} stays disabled. Use enable to let them back in.`);
     return fate;
   });
   await batch.commit();

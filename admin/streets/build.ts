@@ -52,11 +52,13 @@ async function runTool(tool: string, config: object, input: string, onLine: (lin
 
 interface Options {
   keepLeft?: boolean;
+  /** Builds the tiles, which is the only real check of an extract, and then discards them. */
+  dryRun?: boolean;
   onProgress?(stage: string): void;
 }
 
 /** Builds routing tiles from an OpenStreetMap extract. What `target` held is replaced only by a finished set. */
-export async function buildTiles(extract: string, target: string, { keepLeft, onProgress }: Options = {}) {
+export async function buildTiles(extract: string, target: string, { keepLeft, dryRun, onProgress }: Options = {}) {
   const ending = path.extname(extract).toLowerCase();
   if (!(await stat(extract).catch(noop))?.isFile()) throw new Error(`There is no file at ${extract}`);
   if (ending !== '.pbf' && ending !== '.osm') throw new Error('Street data comes from an .osm.pbf or .osm file.');
@@ -84,8 +86,10 @@ export async function buildTiles(extract: string, target: string, { keepLeft, on
     await runTool(path.join(tools, 'valhalla_build_tiles'), config, at(`extract${ending}`), onLine);
     const names = (await readdir(at('tiles'), { recursive: true })).filter((name) => name.endsWith('.gph'));
     const sizes = await Promise.all(names.map((name) => stat(at('tiles', name))));
-    await rm(target, { recursive: true, force: true });
-    await rename(at('tiles'), target);
+    if (!dryRun) {
+      await rm(target, { recursive: true, force: true });
+      await rename(at('tiles'), target);
+    }
     return { tiles: names.length, bytes: sumBy(sizes, ({ size }) => size) };
   } finally {
     await rm(scratch, { recursive: true, force: true });

@@ -32,14 +32,16 @@ export function oneOf<const T>(answers: [T, string][], advice: string) {
   return (text: string): T => known.get(keyOf(text)) ?? refuse(advice);
 }
 
-export const yesOrNo = (alsoYes = 'yes', alsoNo = 'no') =>
-  oneOf(
+export function yesOrNo(alsoYes = 'yes', alsoNo = 'no') {
+  const read = oneOf(
     [
       [true, `yes, y, true, t, 1, 1.0, ${alsoYes}`],
       [false, `no, n, false, f, 0, 0.0, ${alsoNo}`],
     ],
     'is neither yes nor no',
   );
+  return (text: string) => read(text.replace(/[✓✔☑✅]\uFE0F?/u, 'yes').replace(/[✗✘☐❌]/u, 'no'));
+}
 
 const DECIMAL = /^[+-]?\d+([.,]\d*)?(e[+-]?\d+)?$/;
 

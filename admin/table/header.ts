@@ -35,7 +35,7 @@ function wantedKeys<F extends string>({ headings }: Layout<F>, chosen: Record<st
   return { keys, demanded: fields.filter((field) => mapped.get(field)) };
 }
 
-const withoutAside = (label: string) => label.replace(/[(（[].*/, '');
+const withoutAside = (label: string) => label.replace(/ ?[(（[].*/, '');
 
 /** The row, in any sheet, that names the most fields. Whatever stands above it is a title. */
 export function findHeader<F extends string>(
@@ -77,10 +77,15 @@ export function findHeader<F extends string>(
   const lists = [...new Set(complete.flatMap(({ sheet }) => sheet.name ?? []))];
   if (lists.length > 1) refuse(`Several sheets hold a list: ${lists.map(quoted).join(', ')}. Choose one with --sheet`);
 
-  for (const place of best.places.values()) {
-    const label = best.labels[place] ?? '';
-    const twins = best.labels.filter((other) => keyOf(other) === keyOf(label));
-    if (twins.length > 1) refuse(`${twins.length} columns are headed ${quoted(label)}. Rename all but one`);
+  for (const [field, wanted] of keys) {
+    const label = best.labels[best.places.get(field) ?? -1];
+    if (!label) continue;
+    // "Beds (men)" and "Beds (women)" are twins too, or the second would be lost.
+    const shown = wanted.includes(keyOf(label)) ? String : withoutAside;
+    const twins = best.labels.filter((other) => keyOf(shown(other)) === keyOf(shown(label)));
+    if (twins.length > 1) {
+      refuse(`${twins.length} columns are headed ${quoted(shown(label))}. Combine them, or rename all but one`);
+    }
   }
   return best;
 }

@@ -1,4 +1,4 @@
-import { difference, range, sortBy, uniq } from 'es-toolkit';
+import { attempt, difference, range, sortBy, uniq } from 'es-toolkit';
 import { refuse } from '@/admin/cli/output';
 import { WEEKDAYS, type HoursRow } from '@/domain/hours';
 import { quoted } from './cells';
@@ -14,6 +14,8 @@ interface Run {
 }
 
 const WEEK = range(7);
+const MIDNIGHT = '00:00';
+const ALL_DAY = { open: MIDNIGHT, close: MIDNIGHT };
 // A lone S or T could be either of two days.
 const DAY = String.raw`(?:(?:sun|mon|tues|wednes|thurs|fri|satur)days?|sun?|mon?|tu(?:es?)?|we(?:ds?)?|th(?:u(?:rs?)?)?|fri?|sat?|[mwf])(?![a-z])\.?`;
 const UNTIL = ' ?(?:-+|~|to|through|thru|until|till?) ?';
@@ -24,6 +26,7 @@ const WORD = new RegExp(
     '(?<weekdays>week(?:day|night)s?)',
     '(?<weekend>weekends?)',
     `(?<from>${TIME})${UNTIL}(?<to>${TIME})`,
+    `(?<listed>${DAY}(?<dash> ?- ?)${DAY}(?:\\k<dash>${DAY})+)`,
     `(?<first>${DAY})(?:${UNTIL}(?<last>${DAY}))?`,
     '(?<closed>closed)',
     '(?<except>except)',
@@ -50,21 +53,38 @@ function runsOf(text: string): Run[] {
   const runs: Run[] = [];
   function add(sort: Run['sort'], days: number[] = [], periods: Period[] = []) {
     const last = runs.at(-1);
-    if (last?.sort !== sort) return void runs.push({ sort, days: [...days], periods });
-    last.days.push(...days);
+    if (last?.sort !== sort) return void runs.push({ sort, days, periods });
+    // "Nightly Mon-Thu" may be four nights, and "daily and weekends" seven.
+    if ((last.days === WEEK) !== (days === WEEK)) refuse('names both every day and certain days. Keep one');
+    if (days !== WEEK) last.days = [...last.days, ...days];
     last.periods.push(...periods);
   }
   for (const word of words) {
-    if (word.always) add('P', [], [{ open: '00:00', close: '00:00' }]);
+    if (word.always) add('P', [], [ALL_DAY]);
     else if (word.from && word.to) add('P', [], [readPeriod(word.from, word.to, on24HourClock)]);
     else if (word.daily) add('D', WEEK);
     else if (word.weekdays) add('D', daysFrom('mon', 'fri'));
     else if (word.weekend) add('D', daysFrom('sat', 'sun'));
+    // "Mon-Wed-Fri" is three days, not a range and a day.
+    else if (word.listed) add('D', word.listed.split(/ ?- ?/).map(weekdayNamed));
     else if (word.first) add('D', daysFrom(word.first, word.last));
     else if (word.closed) add('C');
     else if (word.except) add('X');
   }
   return runs;
+}
+
+/** 00:00-23:59 is a whole day, and a night that runs into a whole day ends where that day begins. */
+function joinWholeDays(written: HoursRow[]) {
+  const rows = written.map((row) =>
+    row.open === MIDNIGHT && row.close === '23:59' ? { ...row, close: MIDNIGHT } : row,
+  );
+  const wholeDays = rows.flatMap(({ weekday, open, close }) =>
+    open === MIDNIGHT && close === MIDNIGHT ? weekday : [],
+  );
+  return rows.map((row) =>
+    row.close < row.open && wholeDays.includes((row.weekday + 1) % 7) ? { ...row, close: MIDNIGHT } : row,
+  );
 }
 
 // Days and their periods in either order, perhaps with exceptions; closed days; or periods for every day.
@@ -88,11 +108,17 @@ export function parseHours(text: string, usualDays = WEEK): HoursRow[] {
     if (clause.includes('C')) rows = rows.filter(({ weekday }) => !days.includes(weekday));
     rows.push(...days.flatMap((weekday) => periods.map((period) => ({ weekday, ...period }))));
   }
-  return sortBy(rows, ['weekday', 'open']);
+  return sortBy(joinWholeDays(rows), ['weekday', 'open']);
 }
 
 /** "Mon-Fri", "weekends", "Tue, Thu". */
 export function parseDays(text: string): number[] {
   const [run, ...others] = runsOf(text);
   return run?.sort === 'D' && others.length === 0 ? uniq(run.days) : refuse('is not a list of weekdays');
+}
+
+/** The days in a heading's brackets, if that is all they hold. */
+export function daysMentioned(heading: string) {
+  const [, aside = ''] = /[([](.*)[)\]]/.exec(heading) ?? [];
+  return attempt(() => parseDays(aside))[1] ?? undefined;
 }

@@ -1,6 +1,5 @@
 import { isUtf8 } from 'node:buffer';
 import { readFile, stat } from 'node:fs/promises';
-import { detect } from 'chardet';
 import { escapeRegExp } from 'es-toolkit';
 import { decode, encodingExists } from 'iconv-lite';
 import Papa from 'papaparse';
@@ -13,22 +12,24 @@ export interface Sheet {
   /** Only a workbook's sheets have one. */
   name?: string;
   description: string;
+  encodingAssumed?: boolean;
   read(maxRows: number): { rows: string[][]; brokenQuoteAt?: number };
 }
 
 const SEPARATORS = { commas: ',', semicolons: ';', tabs: '\t', bars: '|' };
+const UTF_16_MARKS = ['fffe', 'feff'];
 
 function textSheets(bytes: Buffer, stated?: string): Sheet[] {
-  const encoding = stated ?? (isUtf8(bytes) ? 'UTF-8' : String(detect(bytes)));
+  // Only UTF encodings identify themselves. Excel's plain "CSV" is nearly always Windows-1252.
+  const known = stated ?? (isUtf8(bytes) ? 'UTF-8' : UTF_16_MARKS.includes(bytes.toString('hex', 0, 2)) && 'UTF-16');
+  const encoding = known || 'windows-1252';
   if (!encodingExists(encoding)) refuse(`Text in ${encoding} cannot be read. Save the list as CSV in UTF-8`);
   const text = decode(bytes, encoding).replace(/\r\n?/g, '\n');
   if (text.slice(0, 4_000).split(/[^\P{C}\s]/u).length > 50) refuse('This is neither CSV nor an .xlsx workbook');
-  // Only UTF encodings identify themselves, and only a person can tell whether a name came out right.
-  const [doubtful] = stated || encoding.startsWith('UTF') ? [] : (/\w{0,20}[^\0-~]\w{0,20}/.exec(text) ?? []);
-  const doubt = doubtful ? ` (if “${doubtful}” is misspelt, give --encoding)` : '';
 
   return Object.entries(SEPARATORS).map(([separators, delimiter]) => ({
-    description: `${encoding} text${doubt} with ${separators}`,
+    description: `${encoding} text with ${separators}`,
+    encodingAssumed: !known,
     read(preview) {
       // People type a space after the separator, which would hide the quote that follows it.
       const quoted = new RegExp(`(?:(^|${escapeRegExp(delimiter)}) *|(?<="))("[^"]*")`, 'gm');

@@ -1,6 +1,7 @@
 import { refuse } from '@/admin/cli/output';
 import { counted } from '@/domain/format';
 import { Refusal } from '@/domain/refusal';
+import { looksMisread } from './accents';
 import { keyOf, quoted, tidy } from './cells';
 import { findHeader, type Header, type Layout } from './header';
 import { IMPORT_LIMITS } from './limits';
@@ -43,7 +44,13 @@ export class Row<F extends string> {
       if (FORMULA_ERROR.test(text)) refuse('is a spreadsheet error');
       if (text.includes('\uFFFD')) refuse('has a damaged character. Retype it, or give --encoding');
       if (text.length > IMPORT_LIMITS.cellCharacters) refuse('is too long');
-      return parse(text);
+      const value = parse(text);
+      if (this.header.sheet.encodingAssumed && looksMisread(String(value))) {
+        refuse(
+          'may have wrong letters, as the file does not name its encoding. Save it as xlsx or CSV UTF-8, or give --encoding (windows-1252 if this is right)',
+        );
+      }
+      return value;
     } catch (error) {
       if (error instanceof Refusal) error.message = `${labelOf(this.header, field)} ${quoted(text)} ${error.message}`;
       throw error;
@@ -70,6 +77,10 @@ export class Table<F extends string> {
   readonly notes = new Set<string>();
 
   constructor(readonly header: Header<F>) {}
+
+  noteTotal(row: number) {
+    this.notes.add(`Row ${row} is a total, and is left out.`);
+  }
 
   /** Reads every row. One that is refused becomes a problem, so that all are named in one run. */
   collect<T>(read: (row: Row<F>) => T | undefined): T[] {
@@ -135,7 +146,7 @@ export async function readTable<F extends string>(file: string, layout: Layout<F
     if (index <= header.index || !first) continue;
     if (headings.every(({ place, key }) => keyOf(cells[place] ?? '') === key)) continue;
     if (TOTAL.test(tidy(first))) {
-      table.notes.add(`Row ${row} is a total, and is left out.`);
+      table.noteTotal(row);
     } else if (cells.slice(width).some(hasWords)) {
       table.problems.push({
         row,

@@ -179,6 +179,45 @@ describe('in a region with one bed taken', () => {
     expect(await resetLinksFor(email)).toHaveLength(1);
   });
 
+  test('staff: someone disabled everywhere else arrives disabled, and the import says so', async () => {
+    const email = newEmail();
+    const { uid } = await auth().createUser({ email, disabled: true });
+    expect((await importing('staff', 'Name,Email', `Ana Ruiz,${email}`)).err).toMatch('stays disabled. Use enable');
+    expect(await stored('users', uid)).toMatchObject({ active: false });
+  });
+
+  test('a shelter renamed in the file does not have its beds offered twice', async () => {
+    const [heading, old, renamed] = ['Name,Beds,Address', 'Pier Hall,48,3 Pier St', 'Ruiz Centre,48,3 pier st.'];
+    await importing('inventory', heading, old);
+    expect((await importing('inventory', heading, renamed)).json.problems).toEqual([
+      { row: 2, message: expect.stringMatching('address and beds of “Pier Hall”') },
+    ]);
+    expect((await importing('inventory', heading, 'Pier Annex,6,3 Pier St')).err).toMatch(
+      /not in this file.*Pier Hall/,
+    );
+    expect((await importing('inventory', heading, old, renamed)).json).toMatchObject({ added: 1, unchanged: 1 });
+  });
+
+  test.each([
+    ['provider', 'providers', ['Name,Email', 'Parks,parks@harbour.test']],
+    ['template', 'assessmentTemplates', ['Template,Question', 'Parks,Which one?']],
+  ])('a removed %s leaves a phone that was away, and can be imported again', async (noun, kind, list) => {
+    await importing(`${noun}s`, ...list);
+    const phone = await openPhone(TEAM.colleague);
+    const { saved } = phone.workspace.store[kind];
+    await until(() => saved.size === 1);
+    await phone.setSignal('cut');
+
+    expect(await admin(`remove-${noun}`, 'Roads')).toMatchObject({ code: 1, err: expect.stringMatching(/ Parks$/) });
+    await admin(`remove-${noun}`, 'parks', '--dry-run');
+    expect(await admin(`remove-${noun}`, 'parks')).toMatchObject({ code: 0, out: 'Parks: removed.' });
+    await phone.setSignal('good');
+    await until(() => saved.size === 0);
+
+    expect((await importing(`${noun}s`, ...list)).json).toMatchObject({ added: 1 });
+    await until(() => saved.size === 1);
+  });
+
   test('providers and templates are matched by name', async () => {
     await importing('providers', 'Name,Email', 'Parks,old@harbour.test');
     await importing('providers', 'Name,Email', 'PARKS,new@harbour.test');

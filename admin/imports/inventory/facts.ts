@@ -5,16 +5,10 @@ import { GROUPS_SERVED, type GroupServed, type InventoryFields } from '@/domain/
 export const allowed = yesOrNo('allowed, accepted, welcome, ok', 'not allowed, none');
 export const accessible = yesOrNo('accessible, step-free', 'not accessible');
 export const required = yesOrNo('required, needed', 'not required, not needed, none');
-export const confidential = yesOrNo('confidential, dv, domestic violence', 'public');
 export const inService = yesOrNo(
   'active, open, operating, operational, confirmed, submitted, available, full',
   'inactive, closed, temporarily closed, permanently closed, retired, suspended',
 );
-
-export const mentionsAbuse = (text = '') =>
-  /(?<!\bno[nt]?[ -])(\bdv\b|domestic[ _-](violence|abuse))/.test(plain(text));
-export const isAbuseMark = (cell: string) =>
-  /^\W*(dv|domestic[\s_-](violence|abuse))( shelter| refuge)?\W*$/i.test(cell.normalize('NFKC'));
 
 export function kindNamed(text: string): InventoryFields['kind'] | undefined {
   const words = plain(text);

@@ -6,6 +6,7 @@ import { toRecord } from '@/domain/wire';
 import { HEADINGS, type Column } from './headings';
 import { describeSeries, tellApart, type Shelter } from './namesakes';
 import { listingReader } from './row';
+import { withoutTotals } from './totals';
 
 const SHOWN = ['name', 'capacity', 'hours', ...inventoryFields.keyof().options] as const;
 
@@ -25,7 +26,7 @@ export const importer: Importer<Column, Shelter> = {
       table.notes.add('Occupied beds are not read: every bed shows as free until it is filled in Roofward.');
     }
     const series = describeSeries(table);
-    if (!series) return tellApart(table, table.collect(listingReader(table)));
+    if (!series) return tellApart(table, withoutTotals(table, table.collect(listingReader(table))));
     table.problems.push({ row: table.header.index + 1, message: series });
     return [];
   },

@@ -1,7 +1,7 @@
 import { isEqual, isUndefined, omitBy } from 'es-toolkit';
 import { refuse } from '@/admin/cli/output';
-import { decimal, keyOf, quoted, wholeNumber } from '@/admin/table/cells';
-import { parseDays, parseHours } from '@/admin/table/hours';
+import { decimal, quoted, wholeNumber } from '@/admin/table/cells';
+import { daysMentioned, parseDays, parseHours } from '@/admin/table/hours';
 import { labelOf, type Row, type Table } from '@/admin/table/table';
 import { morningTime, timeOfDay } from '@/admin/table/times';
 import { parseOrRefuse } from '@/domain/changes';
@@ -9,6 +9,7 @@ import { WEEKDAYS } from '@/domain/hours';
 import { inventoryFields, type InventoryFields } from '@/domain/records/shelter';
 import * as facts from './facts';
 import type { Column } from './headings';
+import { refugeReader } from './refuges';
 
 export interface Listing {
   row: number;
@@ -25,7 +26,8 @@ const supplied = inventoryFields.partial().required({ name: true, capacity: true
 const fact = <T>(row: Row<Column>, column: Column, parse: (text: string) => T) =>
   row.read(column, (text) => (/^(unknown|not known|(hours )?not listed)$/i.test(text) ? null : parse(text)));
 
-function hoursOf(row: Row<Column>) {
+/** `headedDays` are those that a heading such as "Hours (Mon-Fri)" names. */
+function hoursOf(row: Row<Column>, headedDays?: number[]) {
   const days = row.read('days', parseDays);
   const closes = row.text('closes');
   if (closes && !row.text('opens')) row.missing('opens');
@@ -33,7 +35,7 @@ function hoursOf(row: Row<Column>) {
     row.read(name.toLowerCase() as Column, (text) => parseHours(text, [weekday])),
   );
   const [hours, ...others] = [
-    fact(row, 'hours', (text) => parseHours(text, days)),
+    fact(row, 'hours', (text) => parseHours(text, days ?? headedDays)),
     fact(row, 'opens', (opens) => parseHours(closes ? `${opens}-${closes}` : opens, days)),
     byDay.some(Boolean) ? byDay.flatMap((periods) => periods ?? []) : undefined,
   ].filter((given) => given !== undefined);
@@ -59,23 +61,10 @@ function positionOf(row: Row<Column>, [north, east]: [Column, Column]) {
   return { lat: lat ?? row.missing(north), lng: lng ?? row.missing(east) };
 }
 
-/** A mark always counts. A name only suggests a refuge, so the confidential column can overrule it. */
-function isConfidential(row: Row<Column>, { header, notes }: Table<Column>) {
-  const stated = row.read('confidential', facts.confidential);
-  if (!facts.mentionsAbuse(row.cells.join())) return stated;
-  const describesGuests = (place: number) =>
-    /popul|serve|gender|type|categor|sector/.test(keyOf(header.labels[place] ?? ''));
-  if (row.cells.some((cell, place) => (describesGuests(place) ? facts.mentionsAbuse : facts.isAbuseMark)(cell)))
-    return true;
-  if (stated !== undefined || facts.mentionsAbuse(row.raw('name'))) return stated ?? true;
-  notes.add(
-    `Row ${row.number} mentions domestic violence, but is not marked. If it is a refuge, add a Confidential column.`,
-  );
-  return undefined;
-}
-
 export function listingReader(table: Table<Column>) {
   const coordinates = positionColumns(table);
+  const isConfidential = refugeReader(table.header);
+  const headedDays = daysMentioned(labelOf(table.header, 'hours'));
 
   function capacityOf(row: Row<Column>) {
     const beds = row.read('capacity', wholeNumber);
@@ -97,7 +86,7 @@ export function listingReader(table: Table<Column>) {
       /^(c|n|u|current|new|under development)\W*$/i.exec(text)?.[0][0]?.toUpperCase(),
     );
     const unbuilt = stage === 'U';
-    const confidential = isConfidential(row, table);
+    const confidential = isConfidential(row);
     const ages = fact(row, 'ages', facts.ageRange);
     const fields = {
       name: unbuilt ? `${name} (under development)` : name,
@@ -108,7 +97,7 @@ export function listingReader(table: Table<Column>) {
         row.read('stage', facts.kindNamed),
       reservable: !unbuilt && row.read('reservable', facts.inService),
       confidential,
-      hours: hoursOf(row),
+      hours: hoursOf(row, headedDays),
       checkOut: row.read('checkOut', morningTime),
       lastIntake: fact(row, 'lastIntake', timeOfDay),
       // A refuge's whereabouts are never read, so that not even an error message can show them.

@@ -1,10 +1,13 @@
-import { groupBy, omit } from 'es-toolkit';
+import { differenceBy, groupBy, omit } from 'es-toolkit';
+import { readAll } from '@/admin/cli/batches';
+import { say } from '@/admin/cli/output';
 import type { Target } from '@/admin/cli/target';
 import { fateOf, idFrom } from '@/admin/imports/matching';
-import { quoted } from '@/admin/table/cells';
+import { keyOf, quoted } from '@/admin/table/cells';
+import { counted } from '@/domain/format';
 import { saveItem } from '@/domain/placement/inventory-rules';
 import type { Ledger, Search } from '@/domain/placement/ledger';
-import type { InventoryFields } from '@/domain/records/shelter';
+import type { InventoryFields, InventoryItem } from '@/domain/records/shelter';
 import { Refusal } from '@/domain/refusal';
 import { commit } from '@/functions/src/placement/commit';
 import type { Shelter } from './namesakes';
@@ -14,6 +17,8 @@ interface Save {
   row: number;
   fields: Partial<InventoryFields>;
 }
+
+const ABSENT_SHOWN = 10;
 
 function refuseRow(row: number, message: string): never {
   throw new Refusal('invalid', message, { row });
@@ -31,7 +36,7 @@ function couldBeSame(id: string, otherId: string) {
 }
 
 /** Finds each shelter among those stored: by the id it was imported under, else by its name now or as first imported. */
-function match(shelters: Shelter[], stored: { id: string; name: string }[]): Save[] {
+function match(shelters: Shelter[], stored: InventoryItem[]): Save[] {
   const names = new Map(stored.map(({ id, name }) => [id, name]));
   const byName = groupBy(stored, ({ name }) => idFrom(name));
   const byFirstName = groupBy(stored, ({ id }) => partsOf(id).name);
@@ -66,6 +71,23 @@ function match(shelters: Shelter[], stored: { id: string; name: string }[]): Sav
   });
 }
 
+const siteOf = ({ address, capacity }: Partial<InventoryFields>) => address && `${capacity} at ${keyOf(address)}`;
+
+/** A shelter that was renamed in the file would come in as a second one, and its beds would be offered twice. */
+function checkForRenames(added: Save[], absent: InventoryItem[]) {
+  if (added.length === 0 || absent.length === 0) return;
+  const bySite = new Map(absent.map((item) => [siteOf(item), item.name]));
+  for (const { row, fields } of added) {
+    const former = fields.address && bySite.get(siteOf(fields));
+    if (!former) continue;
+    const advice = 'If they are one shelter, rename it in the app first. If they are two, list both';
+    refuseRow(row, `This new name has the address and beds of ${quoted(former)}. ${advice}`);
+  }
+  const names = absent.slice(0, ABSENT_SHOWN).map(({ name }) => quoted(name));
+  if (absent.length > ABSENT_SHOWN) names.push(counted(absent.length - ABSENT_SHOWN, 'other'));
+  say(`Still offered, though not in this file: ${names.join(', ')}. Retire any that it replaces, in the app.`);
+}
+
 /** What `saveItem` will look up. Asking at once spares a fresh read of the whole list for each. */
 function searchesFor(ledger: Ledger, { id, fields }: Save): Search[] {
   const stored = ledger.get('inventory', id);
@@ -94,10 +116,14 @@ function saveAll(ledger: Ledger, saves: Save[]) {
 }
 
 export async function storeInventory({ db, environment }: Target, shelters: Shelter[]) {
-  const { docs } = await db.collection('inventory').select('name').get();
-  const saves = match(
-    shelters,
-    docs.map((doc) => ({ id: doc.id, name: String(doc.get('name')) })),
+  const stored = await readAll(
+    'inventory',
+    db.collection('inventory').select('name', 'address', 'capacity', 'reservable'),
+  );
+  const saves = match(shelters, stored);
+  checkForRenames(
+    differenceBy(saves, stored, ({ id }) => id),
+    differenceBy(stored, saves, ({ id }) => id).filter(({ reservable }) => reservable),
   );
   return commit(
     environment,

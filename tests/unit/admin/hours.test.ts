@@ -38,6 +38,11 @@ test.each([
   ['Daily 5pm-7am, Sunday closed', { '17:00-07:00': '123456' }],
   ['5pm-7am except Wednesday', { '17:00-07:00': '012456' }],
   ['every day except Sunday 5pm-7am', { '17:00-07:00': '123456' }],
+  ['M-W-F 9am-12pm', { '09:00-12:00': '135' }],
+  ['Tue - Thu - Sat 9am-12pm', { '09:00-12:00': '246' }],
+  ['00:00-23:59', { '00:00-00:00': DAILY }],
+  ['Weekdays 5pm-7am, weekends 24 hours', { '17:00-07:00': '1234', '17:00-00:00': '5', '00:00-00:00': '06' }],
+  ['Nightly, 7 days a week, 7pm-7am', { '19:00-07:00': DAILY }],
   ['Closed', {}],
 ])('hours: %s', (text, expected) => expect(week(text)).toEqual(expected));
 
@@ -57,6 +62,7 @@ test.each([
   ['7pm', /weekly schedule/],
   ['25:00-07:00', /not a time of day/],
   ['17:75-07:00', /not a time of day/],
+  ['Nightly Mon-Thu 7pm-7am', /both every day and certain days/],
   ['Mon-Fri', /which hours go with which days/],
   ['closed Sunday', /which hours go with which days/],
   ['9am-5pm, Sat 10am-2pm', /which hours go with which days/],

@@ -107,10 +107,46 @@ describe('inventory', () => {
     ['County Domestic Violence Shelter,,,', true],
     ['DV Smith House,,no,', false],
     ['Quay,Non-DV,,', false],
-    ['Quay,,,Refer DV cases to the hotline', false],
+    ['Quay,,no,Refer DV cases to the hotline', false],
+    ['Quay,,,Free and confidential advice', false],
+    ['Haven,Women fleeing violence,,', true],
+    ['Haven,IPV,,', true],
+    ['Haven,,X,', true],
+    ['Haven,,,D.V.', true],
   ])('confidential: %s', async (line, confidential) => {
     const { items } = await read('Beds,Name,Special population,Confidential,Notes', `1,${line}`);
     expect(items).toMatchObject([{ confidential }]);
+  });
+
+  test.each([
+    ['Address', 'Undisclosed location'],
+    ['Confidential location?', '✓'],
+    ['Confidential,DV', 'no,yes'],
+  ])('a refuge is also marked by %s: %s', async (headings, cells) => {
+    const { items } = await read(`Name,Beds,Lat,Lng,${headings}`, `Haven,9,43.1,-70.1,${cells}`, 'Quay,5,43.6,-70.2');
+    expect(items).toMatchObject([{ confidential: true, address: null, position: null }, { confidential: false }]);
+  });
+
+  test.each([
+    ['Notes', 'DV survivors only', 'Ring first'],
+    ['Notes', 'Address is confidential', ''],
+    ['DV_PROGRAM', 'Y', 'N'],
+    ['DV Beds', '9', '0.0'],
+  ])('a hint of a refuge in %s (%s) stops the import until it is answered', async (heading, hint, other) => {
+    const { problems } = await read(`Name,Beds,${heading}`, `Haven,9,${hint}`, `Quay,5,${other}`);
+    expect(problems).toEqual([problem(2, `“${heading}” suggests that this is a refuge`)]);
+  });
+
+  test('subtotals and totals add no beds, and a shelter with such a name keeps its own', async () => {
+    const rows = ['A,10', 'B,20', 'North total,30', 'Total Care,4', 'All Saints,5', 'Total South,9', 'All shelters,39'];
+    expect(pluck(await read('Name,Beds', ...rows), 'name').flat()).toEqual(['A', 'B', 'Total Care', 'All Saints']);
+  });
+
+  test('days named in the heading limit its hours', async () => {
+    const weekdays = async (heading) =>
+      (await read(`Name,Beds,${heading}`, 'A,1,9am-5pm')).items[0].hours.map(({ weekday }) => weekday).join('');
+    expect(await weekdays('Hours (Mon-Fri)')).toBe('12345');
+    expect(await weekdays('Hours (local time)')).toBe('0123456');
   });
 
   test('rows that share a name lose no beds', async () => {

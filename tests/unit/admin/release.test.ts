@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { DEPLOY_FOLDER } from '@/admin/release/deploy';
 import { inspectRelease } from '@/admin/release/inspection';
 import { run } from '@/admin/release/run';
@@ -7,6 +8,7 @@ import { readSettings } from '@/admin/settings';
 import emulated from '@/dev/emulator.settings.json';
 import { LOGINS } from '@/dev/logins';
 import { PROJECT_ID } from '@/dev/project';
+import { townExtract } from '@/dev/streets/town-extract';
 import example from '@/roofward.settings.example.json';
 import { admin } from '@/tests/support/admin';
 import { clearScratch, fileOf, scratchPath } from '@/tests/support/tables';
@@ -16,9 +18,10 @@ jest.mock('@/admin/release/run', () => ({ run: jest.fn() }));
 
 const settingsWith = (changes) => fileOf(JSON.stringify({ ...example, ...changes }), '.json');
 const SECRET = 'kept-out-of-sight-'.repeat(2);
+const LONGEST_ID = 'state-level'.padEnd(28, 'x');
 const FULL = {
   region: 'europe-west2',
-  environments: ['harbour-city', 'state'],
+  environments: ['demo-city', LONGEST_ID],
   pushRelayUrl: 'https://push.example.org/api/push',
   mail: { smtpUrl: `smtps://notices:${SECRET}@mail.example.org`, from: '"Outreach #1" <notices@example.org>' },
   webhookSecret: SECRET,
@@ -43,6 +46,12 @@ test('settings: every mistake is named, and no value is repeated', () => {
   expect(() => readSettings(scratchPath())).toThrow('Copy roofward.settings.example.json');
 });
 
+test('settings: a real project cannot keep the example’s keys, or an id too long for its functions', () => {
+  const firebase = { projectId: 'harbour-outreach', apiKey: 'abc' };
+  expect(() => readSettings(settingsWith({ firebase }))).toThrow(/example’s key\n.*ios\.mapsKey/);
+  expect(() => readSettings(settingsWith({ environments: [`${LONGEST_ID}x`] }))).toThrow('4 to 28');
+});
+
 test('deploy: a dry run prepares every database and the functions, and runs nothing', async () => {
   process.env.ROOFWARD_SETTINGS = settingsWith(FULL);
   const { json, out, err } = await admin('deploy', '--dry-run', '--json');
@@ -52,8 +61,8 @@ test('deploy: a dry run prepares every database and the functions, and runs noth
   expect(err).toMatch('project your-project-id');
   expect(json.commands.map((command) => JSON.parse(built(command[command.indexOf('--config') + 1])))).toMatchObject([
     { firestore: { ...guarded, database: '(default)' } },
-    { firestore: { ...guarded, database: 'harbour-city', indexes: 'firestore.indexes.json' } },
-    { firestore: { ...guarded, database: 'state', indexes: 'firestore.indexes.json' } },
+    { firestore: { ...guarded, database: 'demo-city', indexes: 'firestore.indexes.json' } },
+    { firestore: { ...guarded, database: LONGEST_ID, indexes: 'firestore.indexes.json' } },
     { functions: [{ source: 'core' }, { source: 'streets' }] },
   ]);
   expect(built('firestore.rules')).toBe(readFileSync('firestore.rules', 'utf8'));
@@ -61,16 +70,29 @@ test('deploy: a dry run prepares every database and the functions, and runs noth
   expect(out + err).not.toContain(SECRET);
   expect(run).not.toHaveBeenCalled();
 
-  const list = `JSON.stringify(Object.values(require('./${DEPLOY_FOLDER}/core').derive.encounters).map((one) => one.__endpoint))`;
-  const triggers = JSON.parse(
-    execFileSync(process.execPath, ['-p', list], {
-      env: { GCLOUD_PROJECT: PROJECT_ID, METADATA_SERVER_DETECTION: 'none' },
-    }),
-  );
-  expect(triggers).toMatchObject(
-    FULL.environments.map((database) => ({ region: ['europe-west2'], eventTrigger: { eventFilters: { database } } })),
-  );
+  // The Firebase CLI lists a codebase's functions with this program.
+  const manifest = scratchPath('.json');
+  execFileSync(process.execPath, [path.resolve('node_modules/.bin/firebase-functions')], {
+    cwd: `${DEPLOY_FOLDER}/core`,
+    env: { GCLOUD_PROJECT: PROJECT_ID, METADATA_SERVER_DETECTION: 'none', FUNCTIONS_MANIFEST_OUTPUT_PATH: manifest },
+  });
+  const { endpoints } = JSON.parse(readFileSync(manifest, 'utf8'));
+  expect(Object.keys(endpoints).filter((name) => !/^[a-z][\w-]{0,48}$/.test(name))).toEqual([]);
+  expect(new Set(Object.values(endpoints).flatMap(({ region }) => region))).toEqual(new Set([FULL.region]));
+  for (const database of FULL.environments) {
+    const { eventTrigger } = endpoints[`derive-encounters-${database.replace('-', '_')}`];
+    expect(eventTrigger.eventFilters).toMatchObject({ database });
+  }
 });
+
+test('build-streets: a dry run tries the extract and keeps no tiles', async () => {
+  process.env.ROOFWARD_SETTINGS = settingsWith(FULL);
+  const build = (id) => admin('build-streets', fileOf(townExtract(), '.osm'), '-e', id, '--dry-run', '--json');
+  const { json } = await build('demo-city');
+  expect(json.tiles).toBeGreaterThan(0);
+  expect(existsSync(json.folder)).toBe(false);
+  expect(await build('demo-ctiy')).toMatchObject({ code: 1, json: { error: expect.stringMatching('not one of') } });
+}, 120_000);
 
 test('deploy: it stops at the first step that fails', async () => {
   process.env.ROOFWARD_SETTINGS = settingsWith({});

@@ -91,6 +91,7 @@ test.each([
   ['a header alone', 'Name,Beds\n', 1, /no rows below/],
   ['no known heading', 'Name,Cots tonight\nA,1', 1, /“Cots tonight”.*--map capacity=COLUMN/],
   ['a heading twice', 'Name,Beds,Beds\nA,1,2', 1, /2 columns are headed “Beds”/],
+  ['beds in two columns', 'Name,Beds (men),Beds (women)\nA,1,2', 1, /2 columns are headed “Beds”/],
   ['an unquoted separator', 'Title\n\nName,Beds\nA,1,200', 4, /more cells/],
   ['an open quote', 'Name,Beds\nA,1\n"B,2\nC,3', 3, /quote opens here/],
   ['a formula’s error', 'Name,Beds\n"Two\nlines",1\n#REF!,2', 3, /spreadsheet error/],
@@ -108,6 +109,31 @@ test.each([
   ],
 ])('a file with %s names the cause', async (_, content, row, message) => {
   expect((await read(inventory, content)).problems).toEqual([{ row, message: expect.stringMatching(message) }]);
+});
+
+test.each(['Casa Peña', 'MAISON THÉRÈSE', 'São João', 'Women’s Inn – “Annex”', 'Foyer d’accueil', 'Müller Straße'])(
+  '%s needs no --encoding in Excel’s plain CSV',
+  async (name) => {
+    const content = encode(`Name,Beds,Hours\n${name},1,noon–midnight`, 'windows-1252');
+    expect(await read(inventory, content)).toMatchObject({ items: [{ name }], problems: [] });
+  },
+);
+
+test.each([
+  ['macintosh', 'Casa Peña'],
+  ['macintosh', 'Café'],
+  ['macintosh', 'García House'],
+  ['macintosh', 'St Brigid’s'],
+  ['cp850', 'Maison Thérèse'],
+  ['windows-1250', 'Naděje'],
+  ['windows-1250', 'Dom Gdańsk'],
+  ['windows-1250', 'Kovač'],
+  ['windows-1251', 'Маяк'],
+  ['windows-1254', 'Barış'],
+])('in %s, %s is refused until the encoding is named', async (encoding, name) => {
+  const content = encode(`Name,Beds\n${name},1`, encoding);
+  expect((await read(inventory, content)).problems).toEqual([{ row: 2, message: expect.stringMatching('--encoding') }]);
+  expect((await read(inventory, content, { encoding })).items).toMatchObject([{ name }]);
 });
 
 test('a file over 20 MB is refused unread', async () => {
