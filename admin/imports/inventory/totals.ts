@@ -3,7 +3,8 @@ import type { Table } from '@/admin/table/table';
 import type { Column } from './headings';
 import type { Listing } from './row';
 
-const SURELY = /^(grand |sub[ -]?)total|\b(sub)?totals?\W*$|^totals? ?([(:-]|(for|of|all|number|beds)\b)|^sum\W*$/;
+const SURELY =
+  /^(grand |sub[ -]?)total|\b(sub)?totals?\W*$|^totals? ?([(:-]|(for|of|all|number|beds)\b)|^(sum|all (shelters|sites|beds))\W*$/;
 const PERHAPS = /\b(totals?|all|sum|overall|combined)\b/;
 
 /** A total would count its beds twice. A name such as "Total Care" is one only if the rows above add up to it. */
