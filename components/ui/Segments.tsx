@@ -8,6 +8,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// More than this many fit a phone only in smaller type.
+const ROOMY = 4;
+
 /** Tabs within a screen. They scroll sideways when they do not fit, and keep the open one in the middle. */
 export function Segments<T extends string>({
   options,
@@ -25,6 +28,7 @@ export function Segments<T extends string>({
   const [offset, setOffset] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
   const beyond = { left: offset, right: contentWidth - width - offset };
+  const crowded = options.length > ROOMY;
   const open = places[value];
   useEffect(() => {
     if (open) scroller.current?.scrollTo({ x: Math.max(0, open.x + (open.width - width) / 2), animated: false });
@@ -57,8 +61,21 @@ export function Segments<T extends string>({
             }}
             style={styles.target}
           >
-            <View style={[styles.pill, option.value === value && { backgroundColor: palette.primary }]}>
-              <Text variant="label" centred colour={option.value === value ? 'onPrimary' : 'muted'}>
+            <View
+              style={[
+                styles.pill,
+                crowded && {
+                  paddingHorizontal: option.value === value ? SPACE.small : 3,
+                  paddingVertical: SPACE.medium,
+                },
+                option.value === value && { backgroundColor: palette.primary },
+              ]}
+            >
+              <Text
+                variant={crowded ? 'badge' : 'label'}
+                centred
+                colour={option.value === value ? 'onPrimary' : 'muted'}
+              >
                 {option.label}
               </Text>
             </View>
