@@ -1,4 +1,4 @@
-import { noop, throttle } from 'es-toolkit';
+import { throttle } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { TIMINGS } from '@/constants/timings';
 import type { Vault } from '@/storage/device-storage';
@@ -11,9 +11,11 @@ export async function openDrafts(vault: Vault) {
   const touched = new Set<string>();
   const changes = createStore(() => ({}));
 
-  // On a full disk a draft still lives in memory, and saving the form is what tells the user.
+  // On a full disk a draft lives in memory until the next flush, and saving the form is what tells the user.
   const write = (key: string) =>
-    (drafts.has(key) ? vault.set([FOLDER + key, [key, drafts.get(key)]]) : vault.remove(FOLDER + key)).catch(noop);
+    (drafts.has(key) ? vault.set([FOLDER + key, [key, drafts.get(key)]]) : vault.remove(FOLDER + key)).catch(() =>
+      touched.add(key),
+    );
 
   function flush() {
     const keys = [...touched];
@@ -35,6 +37,8 @@ export async function openDrafts(vault: Vault) {
       flushSoon();
       changes.setState({});
     },
+    /** Writes now what `set` would write shortly. Android stops timers behind other apps, and may end the app there. */
+    flush,
     subscribe: changes.subscribe,
     remove,
     removeAbout(ids: Set<string>) {
