@@ -43,8 +43,9 @@ function textSheets(bytes: Buffer, stated?: string): Sheet[] {
 function cellText(value: unknown): string {
   if (!(value instanceof Date)) return String(value ?? '');
   const stamp = new Date(Math.round(+value / MINUTE) * MINUTE).toISOString();
-  // A time of day is stored as a moment on the workbook's day zero.
-  return value.getUTCFullYear() <= 1904 ? stamp.slice(11, 16) : stamp.slice(0, 10);
+  // A time of day is stored as a moment on the workbook's day zero. Excel stores a typed 9:00 as it does 9am,
+  // and a leading zero would claim that morning was meant.
+  return value.getUTCFullYear() <= 1904 ? stamp.slice(11, 16).replace(/^0/, '') : stamp.slice(0, 10);
 }
 
 async function workbookSheets(bytes: Buffer): Promise<Sheet[]> {

@@ -25,7 +25,7 @@ function readTime(text: string) {
 
 export const uses24HourClock = (times: string[]) => times.some((time) => readTime(time).only24Hour);
 
-const unsure = (what: string) => refuse(`${what} morning or evening. Add am and pm`);
+const unsure = (what: string) => refuse(`${what} morning or evening. Add am and pm, as text`);
 
 /** `on24HourClock` says that other times in the same cell were plainly written that way. */
 export function readPeriod(from: string, to: string, on24HourClock: boolean) {

@@ -159,16 +159,18 @@ test('two sheets with a list need --sheet', async () => {
 
 test('a workbook’s time cells are times of day', async () => {
   const at = (hour) => ({ value: hour / 24, format: 'hh:mm' });
-  const { items } = await read(
+  const { items, problems } = await read(
     inventory,
     workbookOf({
       A: [
         ['Name', 'Beds', 'Opens', 'Closes'],
         ['A', 1, at(17), at(7)],
+        ['B', 1, at(7), at(8)],
       ],
     }),
   );
   expect(items[0].hours[0]).toEqual({ weekday: 0, open: '17:00', close: '07:00' });
+  expect(problems).toEqual([{ row: 3, message: expect.stringMatching('7:00-8:00 does not say') }]);
 });
 
 test('--map, --only and --encoding settle what cannot be seen', async () => {
