@@ -1,6 +1,7 @@
 import { isEqual, noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { TIMINGS } from '@/constants/timings';
+import { isOwned } from '@/domain/changes';
 import { inOrder } from '@/domain/in-order';
 import type { Fields, Kind, RecordKey } from '@/domain/records';
 import type { Owned, Stored } from '@/domain/records/fields';
@@ -82,7 +83,6 @@ export class Replica {
   /** Takes records and tombstones from the server. */
   receive(kind: Kind, records: Stored[]) {
     const { saved } = tableOf(this.store, kind);
-    // One that is not held counts too: drafts and unsent work outlast the replica at log out.
     const tombstones = records.filter(({ deleted }) => deleted);
     for (const { id, updatedAt } of tombstones) this.erasedAt.set(id, updatedAt);
     const news = records.filter((record) => {
@@ -92,8 +92,12 @@ export class Replica {
       this.unechoed.delete(record.id);
       return held?.updatedAt !== record.updatedAt || !isEqual(held, record);
     });
+    const goneIds = tombstones.map(({ id }) => id);
+    // A template that leaves its list takes nobody's answers with it.
+    if (!isOwned(kind)) return this.write(kind, news, goneIds);
     this.write(kind, news);
-    this.erase(tombstones.map(({ id }) => ({ kind, id })));
+    // A record that is not held counts too: drafts and unsent work outlast the replica at log out.
+    this.erase(goneIds.map((id) => ({ kind, id })));
   }
 
   /** Keeps what the server has just accepted from this phone, until its own version arrives. */

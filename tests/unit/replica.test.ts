@@ -30,3 +30,12 @@ test('a slow page does not bring an erased client back, though a later version d
   replica.receive('clients', [rosaAt(30)]);
   expect(store.clients.all()).toEqual([rosaAt(30)]);
 });
+
+test('a removed template is dropped but not announced, so drafts of its answers stay', () => {
+  const listener = jest.fn();
+  replica.onErased(listener);
+  replica.receive('assessmentTemplates', [{ id: 'intake', updatedAt: 10 }]);
+  replica.receive('assessmentTemplates', [{ id: 'intake', deleted: true, updatedAt: 20 }]);
+  expect(store.assessmentTemplates.all()).toEqual([]);
+  expect(listener).not.toHaveBeenCalled();
+});
