@@ -77,7 +77,7 @@ test('log out: it warns of unsent work, which is discarded or kept for the userâ
   await button(page, 'Go back').click();
   await expect.poll(() => tokenOf(worker)).not.toBeNull();
   await openTab(page, 'Dashboard');
-  await button(page, 'Log out').click();
+  for (const name of ['Log out', 'Log out now']) await button(page, name).click();
   await expect(button(page, 'Sign in')).toBeVisible();
   await expect.poll(() => tokenOf(worker)).toBeNull();
 });
