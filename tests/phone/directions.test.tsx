@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import Constants from 'expo-constants';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import { fixAt, ROUTE_TO_GROVE } from '@/tests/support/routes';
@@ -8,6 +7,11 @@ import { openApp } from './support/open-app';
 const { gps, watchHeadingAsync } = require('expo-location');
 
 jest.mock('expo-keep-awake');
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { extra: { googleMapsOnIos: true } } },
+}));
 
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 const reads = async (text) => expect(await screen.findByText(text, {}, { timeout: 20_000 })).toBeOnTheScreen();
@@ -45,13 +49,10 @@ test('offline, the dial turns with the phone', async () => {
 });
 
 test('Google’s map on iOS, which measures dashes in metres, gets few of them on a long line', async () => {
-  const config = Constants.expoConfig;
-  Constants.expoConfig = { ...config, extra: { googleMapsOnIos: true } };
   gps.moveTo(fixAt(400_000, 0));
   await openApp({ at: 'directions/clients/rosa' });
   await reads(/^Straight line only/);
   const [dash] = screen.UNSAFE_getByType('Polyline').props.lineDashPattern;
-  Constants.expoConfig = config;
   expect(dash / (Platform.OS === 'ios' ? 10_000 : 8)).toBeCloseTo(1, 1);
 });
 
