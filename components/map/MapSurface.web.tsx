@@ -85,8 +85,7 @@ export function MapSurface({ label, aim, start, size, insets, markers, lines, ..
 
   useEffect(() => {
     let made: LibreMap | null = null;
-    // Starting WebGL is slow, so the rest of the screen is drawn first.
-    const timer = setTimeout(() => {
+    function begin() {
       const own = { container: container.current ?? '', locale: { 'Map.Title': latest().label }, ...toLibre(start) };
       [, made] = attempt(() => new LibreMap({ ...OPTIONS, ...own }));
       made?.touchZoomRotate.disableRotation();
@@ -99,8 +98,12 @@ export function MapSurface({ label, aim, start, size, insets, markers, lines, ..
       made?.on('dragstart', () => latest().onPan?.());
       made?.on('moveend', ({ target }) => latest().onSettle?.(viewportOf(target)));
       setMap(made);
-    });
+    }
+    // Starting WebGL is slow, so the rest of the screen is drawn first.
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(begin)));
     return () => {
+      cancelAnimationFrame(frame);
       clearTimeout(timer);
       made?.remove();
     };

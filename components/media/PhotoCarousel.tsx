@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Later } from '@/components/ui/Later';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE, tint } from '@/constants/theme';
 import type { Photo } from '@/domain/records/places';
@@ -37,7 +38,9 @@ export function PhotoCarousel({ album }: { album: Album }) {
   const backgroundColor = tint(usePalette().scrim, 0.7);
   return (
     <PhotoFrame>
-      <PhotoPager album={album}>{(photo, inView) => <Slide photo={photo} inView={inView} />}</PhotoPager>
+      <Later>
+        <PhotoPager album={album}>{(photo, inView) => <Slide photo={photo} inView={inView} />}</PhotoPager>
+      </Later>
       {album.photos.length > 1 && (
         <View style={[styles.count, { backgroundColor }]}>
           <Text variant="badge" colour="onHeader">
