@@ -69,6 +69,8 @@ async function deliver(workspace: Workspace, photo: StagedPhoto, to: Destination
   const { outbox, drafts } = workspace;
   if ('parentId' in to) return outbox.save(...photoChanges([photo], to.parentKind, to.parentId));
   drafts.set(to.draftKey, [...(drafts.get<StagedPhoto[]>(to.draftKey) ?? []), photo]);
+  // The picker's copy is deleted next, and behind other apps Android stops the timer that would write this draft.
+  await drafts.flush();
   arrivalsOf(workspace).setState((count) => count + 1);
 }
 
