@@ -49,9 +49,10 @@ function cellText(value: unknown): string {
 }
 
 async function workbookSheets(bytes: Buffer): Promise<Sheet[]> {
-  const [{ unzipSync }, { default: readWorkbook }] = await Promise.all([
+  const [{ unzipSync }, { default: readWorkbook }, { mergesIn, spreadMerges }] = await Promise.all([
     import('fflate'),
     import('read-excel-file/node'),
+    import('./merged-cells'),
   ]);
   let unpacked = 0;
   unzipSync(bytes, {
@@ -63,10 +64,16 @@ async function workbookSheets(bytes: Buffer): Promise<Sheet[]> {
   if (unpacked > IMPORT_LIMITS.unpackedMegabytes * MEGABYTE) {
     refuse(`it unpacks to more than ${IMPORT_LIMITS.unpackedMegabytes} MB`);
   }
-  return (await readWorkbook(bytes)).map(({ sheet, data }) => ({
+  const merges = mergesIn(bytes);
+  return (await readWorkbook(bytes)).map(({ sheet, data }, index) => ({
     name: sheet,
     description: `the sheet “${sheet}”`,
-    read: (maxRows) => ({ rows: data.slice(0, maxRows).map((row) => row.map(cellText)) }),
+    read: (maxRows) => ({
+      rows: spreadMerges(
+        data.slice(0, maxRows).map((row) => row.map(cellText)),
+        merges[index],
+      ),
+    }),
   }));
 }
 

@@ -189,3 +189,36 @@ test('--map, --only and --encoding settle what cannot be seen', async () => {
     expect((await read(inventory, 'Name,Beds\nA,1', wrong)).problems[0].message).toMatch(message);
   }
 });
+
+describe('merged cells', () => {
+  const header = ['Name', 'Beds', 'DV', 'Address', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+  const across = (value, columnSpan) => [{ value, columnSpan }, ...Array(columnSpan - 1).fill(null)];
+  const listWith = async (firstBeds, secondBeds) =>
+    read(
+      inventory,
+      await workbookOf({
+        Cover: [['Read me']],
+        List: [
+          across('Our shelters', header.length),
+          header,
+          ['First', firstBeds, { value: 'Yes', rowSpan: 2 }, '1 Main St', ...across('5pm-7am', 7)],
+          ['Second', secondBeds, null, '2 Main St', ...across('24 hours', 5), ...across('Closed', 2)],
+        ],
+      }),
+    );
+
+  test('count in every row and column that they cover', async () => {
+    const { items, problems } = await listWith(10, 20);
+    expect(problems).toEqual([]);
+    expect(items.map(({ confidential, hours }) => [confidential, hours.length])).toEqual([
+      [true, 7],
+      [true, 5],
+    ]);
+    expect(JSON.stringify(items)).not.toContain('Main St');
+  });
+
+  test('never double a number of beds', async () => {
+    const { problems } = await listWith({ value: 30, rowSpan: 2 }, null);
+    expect(problems).toEqual([{ row: 4, message: expect.stringContaining('merged with row 3') }]);
+  });
+});
