@@ -7,6 +7,8 @@ export const TIMINGS = {
   request: 20_000,
   /** How long the app trusts a silent connection. */
   heartbeat: 45_000,
+  /** How long the listeners' stream gets to show that it is alive. */
+  streamEcho: 10_000,
   firstRetry: 500,
   longestRetry: 15_000,
   /** Changes gather this long before the replica is saved. */

@@ -1,5 +1,5 @@
 import { isEqual, noop } from 'es-toolkit';
-import { disableNetwork, doc, enableNetwork, onSnapshot } from 'firebase/firestore';
+import { doc, onSnapshot } from 'firebase/firestore';
 import { createStore } from 'zustand/vanilla';
 import { QUERIES } from '@/domain/queries';
 import { referencesOf } from '@/domain/references';
@@ -11,11 +11,13 @@ import { createConnection, type WatchNetwork } from './connection';
 import { openDrafts } from './drafts';
 import { Unreachable } from './failures';
 import { reachServer } from './server';
+import { checkGuesses } from './sync/guesses';
 import { createMirror, type Mirror } from './sync/mirror';
 import { Outbox } from './sync/outbox';
 import { createOverlay } from './sync/overlay';
 import { Replica } from './sync/replica';
 import { createTables, MIRRORED, type MirroredKind } from './sync/store';
+import { guardStream } from './sync/stream-guard';
 import { createWatcher } from './sync/watcher';
 
 export interface Device extends DeviceStorage {
@@ -106,17 +108,15 @@ export async function openWorkspace(backend: Backend, device: Device, signedIn: 
 
     /** Starts to talk to the server. */
     connect() {
-      connection.onContact(() => {
-        // Left to itself, Firestore takes up to half a minute to notice that the network is back.
-        void disableNetwork(server.live).then(() => enableNetwork(server.live));
-        catchUp();
-      });
+      closers.push(guardStream(parts, userId));
+      connection.onContact(catchUp);
       for (const query of [QUERIES.openRequests(), QUERIES.staysAskedBy(userId), QUERIES.latestAskedBy(userId)])
         watcher.watch(query);
       // A new role, or being disabled, shows here first.
       closers.push(onSnapshot(doc(server.live, 'users', userId), connection.check, connection.check));
       mirrors.inventory.freshness.subscribe(noteCurrent);
       clock.minute.subscribe(noteCurrent);
+      clock.minute.subscribe(() => connection.isOnline() && checkGuesses(parts));
       void connection.check();
       catchUp();
     },

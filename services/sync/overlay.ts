@@ -4,6 +4,7 @@ import { derivationOf, type Derivation } from '@/domain/derive';
 import type { Kind, RecordKey, Records } from '@/domain/records';
 import type { Owned, Stored } from '@/domain/records/fields';
 import { toRecord } from '@/domain/wire';
+import { GUESSED } from './guesses';
 import type { Replica } from './replica';
 import { tableOf, type Store } from './store';
 import type { Layer } from './table';
@@ -80,7 +81,7 @@ export function createOverlay(store: Store, replica: Replica, author: Author) {
         const id = effect.id === entry.recordId ? storedId : effect.id;
         const saved = tableOf(store, kind).saved.get(id);
         const settled = saved && id !== effect.id ? saved : apply(saved);
-        if (settled && settled !== saved) replica.assume(kind, { ...settled, id });
+        if (settled && settled !== saved) replica.assume(kind, { ...settled, ...(derived && GUESSED), id });
         if (!derived) {
           lift(entry.id, effect);
           continue;

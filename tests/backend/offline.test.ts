@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { disableNetwork } from 'firebase/firestore';
 import { WORDING } from '@/constants/wording';
 import { creation, edit } from '@/domain/changes';
 import { HOUR } from '@/domain/local-time';
@@ -63,6 +64,23 @@ test('a clock put forward while offline dates nothing in the future', async () =
   phone.setSignal('good');
   await phone.sent().finally(() => wrongClock.mockRestore());
   expect((await stored('notes', 'one')).createdAt).toBeLessThanOrEqual(Date.now());
+});
+
+test('what a phone guessed about a shared field gives way to the server’s version', async () => {
+  const { outbox, store, clock } = phone.workspace;
+  phone.setSignal('cut');
+  await outbox.save(creation('needsReports', 'needs', { clientId: 'rosa', needs: ['pet'], at: Date.now() }));
+  await outbox.markDelivered(outbox.all()[0].id);
+  expect(store.clients.saved.get('rosa').needs).toEqual(['pet']);
+  await phone.setSignal('good');
+  await until(() => clock.adjust().then(() => store.clients.saved.get('rosa').needs.length === 0));
+  expect(store.clients.saved.get('rosa')).toEqual(await stored('clients', 'rosa'));
+});
+
+test('listeners that have gone silent are started again, though requests still get through', async () => {
+  await disableNetwork(phone.workspace.server.live);
+  await db.doc('inventory/late').set({ name: 'Late', capacity: 3, updatedAt: new Date() });
+  expect(await until(() => phone.workspace.store.inventory.get('late'))).toMatchObject({ capacity: 3 });
 });
 
 test('500 notes of 5,000 characters are all kept through a restart', async () => {
