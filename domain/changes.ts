@@ -67,6 +67,10 @@ export function edit<K extends OwnedKind>(kind: K, record: Records[K], fields: P
   return { ...change, fields: pickBy(change.fields, (value, name) => !isEqual(value, before[name])) };
 }
 
+/** Sets an edit against the revision before, so that the server keeps its version and the user is asked. */
+export const asConflict = (change: Change): Change =>
+  change.baseRev > 1 ? { ...change, baseRev: change.baseRev - 1 } : change;
+
 export const isOwned = (kind: Kind): kind is OwnedKind => kind in OWNED;
 
 export interface Author {

@@ -1,22 +1,29 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { isEqual, pickBy } from 'es-toolkit';
+import { identity, isEqual, mapValues, pickBy } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useWorkspace } from '@/context/session';
+import { asConflict, type Change } from '@/domain/changes';
 import { sighting } from '@/domain/records/fields';
 import { useTask } from './use-task';
 
 // A position that filled itself in is not worth a draft: the next visit would open at the old spot.
 const isFix = (value: unknown) => typeof sighting.safeParse(value).data?.accuracy === 'number';
 
+/** The fields that were typed in, and what each held before. */
+type Draft = FieldValues & { typedOver?: FieldValues };
+
 interface DraftForm<Input, Output> {
   /** Names the form and the ids it concerns, such as `note/<clientId>`. */
   key: string;
   schema: z.ZodType<Output, Input>;
   initial: NoInfer<Input>;
-  /** The draft is dropped once this resolves. If it throws, the form keeps its text and `error` says why. */
-  save(values: Output): Promise<unknown>;
+  /**
+   * The draft is dropped once this resolves. If it throws, the form keeps its text and `error` says why.
+   * Pass an edit through `checked`: it makes a conflict of a draft whose fields have since changed elsewhere.
+   */
+  save(values: Output, checked: (edit: Change) => Change): Promise<unknown>;
 }
 
 /** A validated form whose text survives leaving the screen and restarting the app. */
@@ -27,10 +34,11 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
   save,
 }: DraftForm<Input, Output>) {
   const { drafts } = useWorkspace();
-  const [opened] = useState(() => ({ initial, draft: drafts.get<Partial<Input>>(key) }));
+  const [opened] = useState(() => ({ initial, draft: drafts.get<Draft>(key) }));
+  const { typedOver: _, ...kept }: Draft = opened.draft ?? {};
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
-    defaultValues: { ...opened.initial, ...opened.draft } as DefaultValues<Input>,
+    defaultValues: { ...opened.initial, ...kept } as DefaultValues<Input>,
   });
 
   useEffect(
@@ -40,8 +48,10 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
         callback({ values }) {
           // Only what was typed is kept, so an old draft cannot undo a newer change to another field.
           const typed = pickBy(values, (value, name) => !isEqual(value, opened.initial[name]));
+          const before: FieldValues = { ...opened.initial, ...drafts.get<Draft>(key)?.typedOver };
+          const typedOver = mapValues(typed as FieldValues, (_value, name) => before[name]);
           if (Object.values(typed).every(isFix)) drafts.remove(key);
-          else drafts.set(key, typed);
+          else drafts.set(key, { ...typed, typedOver });
         },
       }),
     [form, drafts, key, opened],
@@ -51,7 +61,9 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
     async () => {
       let saved = false;
       await form.handleSubmit(async (values) => {
-        await save(values);
+        const typedOver = Object.entries(drafts.get<Draft>(key)?.typedOver ?? {});
+        const overtaken = typedOver.some(([name, value]) => !isEqual(value, opened.initial[name]));
+        await save(values, overtaken ? asConflict : identity);
         saved = true;
       })();
       if (saved) drafts.remove(key);

@@ -23,9 +23,11 @@ export function EncounterForm({ client, editing }: EntryFormProps<Encounter>) {
     key: entryDraft('encounter', client.id, editing?.id),
     schema: encounterForm,
     initial: { note: editing?.note ?? '', met: editing ? pick(editing, ['lat', 'lng', 'accuracy', 'at']) : null },
-    async save({ note, met }) {
+    async save({ note, met }, checked) {
       const id = newId();
-      await outbox.save(editing ? edit('encounters', editing, { note }) : encounterAt(met, id, client.id, note));
+      await outbox.save(
+        editing ? checked(edit('encounters', editing, { note })) : encounterAt(met, id, client.id, note),
+      );
       if (editing) go.back();
       else go.replace('Chat', { channel: channelOf('encounters', id) });
     },

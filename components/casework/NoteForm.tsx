@@ -18,9 +18,11 @@ export function NoteForm({ client, editing }: EntryFormProps<CaseNote>) {
     key: entryDraft('note', client.id, editing?.id),
     schema: noteForm,
     initial: { body: editing?.body ?? '' },
-    async save(fields) {
+    async save(fields, checked) {
       await outbox.save(
-        editing ? edit('notes', editing, fields) : creation('notes', newId(), { ...fields, clientId: client.id }),
+        editing
+          ? checked(edit('notes', editing, fields))
+          : creation('notes', newId(), { ...fields, clientId: client.id }),
       );
       go.back();
     },

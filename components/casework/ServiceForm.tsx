@@ -31,9 +31,11 @@ export function ServiceForm({ client, editing }: EntryFormProps<ServiceRecord>) 
     initial: editing
       ? pick(editing, ['serviceType', 'quantity', 'date', 'notes'])
       : { serviceType: '', quantity: 1, date: today, notes: '' },
-    async save(fields) {
+    async save(fields, checked) {
       await outbox.save(
-        editing ? edit('services', editing, fields) : creation('services', newId(), { ...fields, clientId: client.id }),
+        editing
+          ? checked(edit('services', editing, fields))
+          : creation('services', newId(), { ...fields, clientId: client.id }),
       );
       go.back();
     },

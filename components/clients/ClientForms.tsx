@@ -60,8 +60,8 @@ export function EditClientForm({ client }: { client: Client }) {
     key: `client/${client.id}`,
     schema: clientForm(useFormat().today),
     initial: { ...pick(client, ['firstName', 'alias', 'birthYear', 'description']), portrait: [] },
-    async save({ portrait, ...fields }) {
-      await outbox.save(edit('clients', client, fields), ...photoChanges(portrait, 'clients', client.id));
+    async save({ portrait, ...fields }, checked) {
+      await outbox.save(checked(edit('clients', client, fields)), ...photoChanges(portrait, 'clients', client.id));
       go.back();
     },
   });

@@ -23,7 +23,7 @@ function CaptionForm({ photo, onClose }: Props) {
     key: `caption/${opened.id}`,
     schema,
     initial: { caption: opened.caption },
-    save: (fields) => outbox.save(edit('photos', opened, fields)).then(onClose),
+    save: (fields, checked) => outbox.save(checked(edit('photos', opened, fields))).then(onClose),
   });
   return (
     <>

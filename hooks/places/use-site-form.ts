@@ -24,9 +24,9 @@ export function useSiteForm(kind: SiteKind, opened: Records[SiteKind] | undefine
       position: opened ? sightingOf(opened) : null,
       photos: [],
     },
-    async save({ position, photos, ...words }) {
+    async save({ position, photos, ...words }, checked) {
       const id = opened?.id ?? newId();
-      await outbox.save(change(id, { ...words, ...position }), ...photoChanges(photos, kind, id));
+      await outbox.save(checked(change(id, { ...words, ...position })), ...photoChanges(photos, kind, id));
       if (opened) go.back();
       else go.replace(SCREEN_OF[kind], { id });
     },

@@ -73,6 +73,22 @@ test('an edit sends only what was changed, against the version that the form ope
   ]);
 });
 
+test.each([
+  ['conflicts with a newer change to its own field', { alias: 'Robin' }, 1],
+  ['goes on top of a newer change to another field', { description: 'Red hat' }, 2],
+])('a restored draft of an edit %s', async (_, elsewhere, baseRev) => {
+  const { workspace, region, sync } = await openApp({ at: 'client/rosa', region: withRosa() });
+  await press('Edit client');
+  await type('Alias', 'Wre');
+  await press('Back');
+  region.put('clients', 'rosa', { ...elsewhere, rev: 2 });
+  await sync();
+  await press('Edit client');
+  await type('Alias', 'Wren');
+  await press('Save client');
+  expect(workspace.outbox.all()).toEqual([expect.objectContaining({ baseRev, fields: { alias: 'Wren' } })]);
+});
+
 test("a link cannot open a colleague's note for editing", async () => {
   const region = withRosa((made) =>
     made.create('notes', 'theirs', { clientId: 'rosa', body: 'Hello' }, colleague.id, 1),
