@@ -2,7 +2,7 @@ import { counted } from './format';
 import { DAY } from './local-time';
 import type { InventoryItem, Reservation } from './records/shelter';
 import { RELEASE_WORDS, unitOf, untilWords, type Reading } from './stay-words';
-import { stateNow } from './stays';
+import { partyKey, stateNow } from './stays';
 
 /** An older answer is history, and can be read on the client's profile. */
 export const ANSWER_LIFETIME = 14 * DAY;
@@ -14,9 +14,6 @@ export interface Told {
   /** When each answer was dismissed, by reservation. */
   seen: Record<string, number>;
 }
-
-/** The same for every reservation that was made together. */
-export const partyKey = ({ id, partyIds }: Reservation) => partyIds[0] ?? id;
 
 /** Colleagues' answers to this user's requests, one per party, and moves and releases of their stays. Oldest first. */
 export function unseenAnswers(reservations: readonly Reservation[], userId: string, { since, seen }: Told, now: Date) {

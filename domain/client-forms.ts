@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { creation } from './changes';
+import { numeral } from './format';
 import { LIMITS } from './limits';
 import { placed } from './placed';
 import { channelOf } from './records/chat';
@@ -33,7 +34,7 @@ export const serviceForm = (today: string) =>
   serviceFields.omit({ clientId: true }).extend({
     quantity: z
       .number()
-      .max(LIMITS.quantity, `Enter at most ${LIMITS.quantity.toLocaleString('en')}`)
+      .max(LIMITS.quantity, `Enter at most ${numeral(LIMITS.quantity)}`)
       .pipe(serviceFields.shape.quantity),
     date: serviceFields.shape.date.refine((date) => date <= today, 'Choose today or an earlier day'),
   });

@@ -1,6 +1,5 @@
 import { upperFirst } from 'es-toolkit';
-import type { Format } from './format';
-import { dotted } from './place-words';
+import { dotted, type Format } from './format';
 import type { Client } from './records/people';
 
 /** "Born 1979 · seen 20 min ago". */

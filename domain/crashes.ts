@@ -8,7 +8,7 @@ const ERROR_TYPES = ['Error', 'TypeError', 'RangeError', 'ReferenceError', 'Synt
 const frames = z.array(z.tuple([z.uint32(), z.uint32()])).max(MOST_FRAMES);
 
 /** An error's message can hold a client's name, so a report has no field that free text would fit in. */
-export const crashReport = z.object({
+const crashReport = z.object({
   source: z.enum(['screen', 'fatal', 'uncaught', 'promise']),
   type: z.enum(ERROR_TYPES),
   frames,

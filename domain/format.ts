@@ -20,9 +20,14 @@ const writerOf = memoize((pattern: string) => memoize((date: string) => formatDa
 const written = (date: string, pattern: string) => writerOf(pattern)(date);
 const numbers = once(() => new Intl.NumberFormat('en'));
 
+/** "1,200". */
+export const numeral = (count: number) => numbers().format(count);
+
 /** "1 night", "1,200 nights". */
 export const counted = (count: number, one: string, many = `${one}s`) =>
-  `${numbers().format(count)} ${count === 1 ? one : many}`;
+  `${numeral(count)} ${count === 1 ? one : many}`;
+
+export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
 
 export const coordinates = ({ lat, lng }: Position) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
@@ -35,7 +40,7 @@ export function duration(span: number) {
 function distance(metres: number, miles: boolean) {
   const far = metres / (miles ? METRES_PER_MILE : 1000);
   if (far >= (miles ? 0.1 : 0.995))
-    return `${far < 100 ? far.toFixed(1) : numbers().format(Math.round(far))} ${miles ? 'mi' : 'km'}`;
+    return `${far < 100 ? far.toFixed(1) : numeral(Math.round(far))} ${miles ? 'mi' : 'km'}`;
   return `${Math.round((miles ? metres / METRES_PER_FOOT : metres) / 10) * 10} ${miles ? 'ft' : 'm'}`;
 }
 

@@ -1,7 +1,7 @@
 import { getGreatCircleBearing } from 'geolib';
 import type { Position } from './records/fields';
 
-const RADIANS = Math.PI / 180;
+export const RADIANS = Math.PI / 180;
 const EARTH_RADIUS = 6_371_008.8;
 export const METRES_PER_DEGREE = EARTH_RADIUS * RADIANS;
 

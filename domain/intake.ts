@@ -1,18 +1,16 @@
 import { openSpans } from './hours';
 import { DAY_MINUTES, localTime, toMinutes, weekdayOf } from './local-time';
 import type { InventoryItem } from './records/shelter';
-import { bookingNight } from './stays';
+import { bookingNight, NIGHT_ENDS } from './stays';
 
 export type Door = Pick<InventoryItem, 'hours' | 'lastIntake' | 'checkOut'>;
-
-const DAWN = toMinutes('06:00');
 
 /** A last intake in the small hours, or before the day's first opening, falls on the morning after. */
 function lastIntakeOn({ hours, lastIntake }: Door, weekday: number) {
   if (!lastIntake) return Infinity;
   const today = hours?.filter((row) => row.weekday === weekday) ?? [];
   const nextMorning =
-    toMinutes(lastIntake) < DAWN || (today.length > 0 && today.every(({ open }) => lastIntake < open));
+    toMinutes(lastIntake) < NIGHT_ENDS || (today.length > 0 && today.every(({ open }) => lastIntake < open));
   return toMinutes(lastIntake) + (nextMorning ? DAY_MINUTES : 0);
 }
 
@@ -23,7 +21,7 @@ export function intakeAt(item: Door, at: Date, timezone: string) {
   const local = localTime(at, timezone);
   const now = local.minutes + (local.date === night ? 0 : DAY_MINUTES);
   const spans = item.hours ? openSpans(item.hours, weekday) : [{ start: now, end: Infinity }];
-  const left = spans.filter(({ start, end }) => end > now && start < DAY_MINUTES + DAWN);
+  const left = spans.filter(({ start, end }) => end > now && start < DAY_MINUTES + NIGHT_ENDS);
   // The last minutes of last night's opening are no time to arrive for tonight.
   const opening = left.find(({ end }) => end > toMinutes(item.checkOut)) ?? left[0];
   const last = lastIntakeOn(item, weekday);

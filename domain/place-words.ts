@@ -2,8 +2,6 @@ import type { Format } from './format';
 import { metresBetween } from './geo';
 import type { Position } from './records/fields';
 
-export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
-
 // Distances are written to the nearest ten, and no fix is good to "0 m".
 const FINEST_METRES = 5;
 

@@ -7,3 +7,6 @@ export const fold = (text: string) =>
     .replace(/[\p{M}\p{Cf}]/gu, '')
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
+
+/** The words that a search looks for. */
+export const soughtWords = (typed: string) => fold(typed).split(' ').filter(Boolean);

@@ -1,8 +1,9 @@
 import { metresBetween } from './geo';
+import { perObject } from './per-object';
 import type { Position } from './records/fields';
 import type { IncidentType } from './records/organisation';
 import type { Encampment, Incident } from './records/places';
-import { fold } from './search-text';
+import { fold, soughtWords } from './search-text';
 
 export type Site = Encampment | Incident;
 
@@ -13,17 +14,11 @@ export const nearestFirst = <T extends Site>(sites: readonly T[], from: Position
     .sort((a, b) => a.away - b.away || b.site.createdAt - a.site.createdAt)
     .map(({ site }) => site);
 
-const foldedNames = new WeakMap<Site, string>();
-
-function foldedName(site: Site) {
-  const name = foldedNames.get(site) ?? fold(site.name);
-  foldedNames.set(site, name);
-  return name;
-}
+const foldedName = perObject(({ name }: Site) => fold(name));
 
 /** The sites whose name or incident type holds every word typed, in any order. */
 export function sitesMatching<T extends Site>(sites: readonly T[], typed: string, types: readonly IncidentType[]) {
-  const words = fold(typed).split(' ').filter(Boolean);
+  const words = soughtWords(typed);
   if (words.length === 0) return sites;
   const labels = new Map(types.map(({ id, label }) => [id, fold(label)]));
   return sites.filter((site) => {

@@ -3,7 +3,7 @@ import { addDays, datesFrom, DAY, localTime, toMinutes } from './local-time';
 import type { Reservation, ReservationState } from './records/shelter';
 
 // Before this hour, "tonight" still means the night under way.
-const NIGHT_ENDS = toMinutes('06:00');
+export const NIGHT_ENDS = toMinutes('06:00');
 
 function yesterdayUntil(minutes: number, now: Date, timezone: string) {
   const local = localTime(now, timezone);
@@ -45,3 +45,6 @@ export function nightsHeld(reservation: Reservation, checkOut: string, timezone:
   const released = bookingNight(checkOut, new Date(closedAt), timezone);
   return nights.filter((night) => night < released);
 }
+
+/** The same for every reservation that was made together. */
+export const partyKey = ({ id, partyIds }: Pick<Reservation, 'id' | 'partyIds'>) => partyIds[0] ?? id;

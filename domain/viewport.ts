@@ -1,4 +1,5 @@
 import { clamp } from 'es-toolkit';
+import { RADIANS } from './geo';
 import type { Position } from './records/fields';
 
 /** At zoom 0 the world is 256 points wide, and each step doubles that. 16 shows a few blocks. */
@@ -21,7 +22,6 @@ export interface Bounds {
 }
 
 const WORLD = 256;
-const RADIANS = Math.PI / 180;
 const HIGHEST_LATITUDE = 85;
 
 export const degreesPerPoint = (zoom: number) => 360 / (WORLD * 2 ** zoom);

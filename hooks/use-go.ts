@@ -30,3 +30,6 @@ export function useGo() {
     back: () => (navigation.canGoBack() ? navigation.goBack() : backTo('Tabs')),
   };
 }
+
+/** The action of an empty state that has no other next step. */
+export const useWayBack = () => ({ label: 'Go back', variant: 'outlined', onPress: useGo().back }) as const;

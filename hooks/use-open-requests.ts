@@ -1,6 +1,6 @@
 import { sortBy, uniqBy } from 'es-toolkit';
-import { partyKey } from '@/domain/answers';
 import { QUERIES } from '@/domain/queries';
+import { partyKey } from '@/domain/stays';
 import { useQuery } from './use-query';
 
 /** `records` has one reservation per person. `requests` has one per party, longest wait first. */

@@ -8,8 +8,6 @@ import type { Server } from './server';
 
 const KEY = 'clock-offset';
 
-export type Clock = Awaited<ReturnType<typeof openClock>>;
-
 /** The server's time: the device's, plus a saved offset. */
 export async function openClock(server: Server, vault: Vault) {
   let offset = (await vault.get<number>(KEY)) ?? 0;

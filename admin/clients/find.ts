@@ -3,11 +3,11 @@ import { columns } from '@/admin/cli/output';
 import { readEnvironment, type TargetOptions } from '@/admin/cli/target';
 import { localTime } from '@/domain/local-time';
 import { clientName } from '@/domain/records/people';
-import { fold } from '@/domain/search-text';
+import { fold, soughtWords } from '@/domain/search-text';
 
 export async function findClient(name: string, options: TargetOptions) {
   const { db, environment } = await readEnvironment(options);
-  const words = fold(name).split(' ');
+  const words = soughtWords(name);
   const everyone = db.collection('clients').select('firstName', 'alias', 'birthYear', 'createdAt', 'deleted');
   const found = await readAll('clients', everyone, (client) => {
     const known = fold(clientName(client));

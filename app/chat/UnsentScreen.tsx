@@ -4,7 +4,7 @@ import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import type { Entry } from '@/domain/changes';
 import { heldUpIn } from '@/domain/unsent';
-import { useGo } from '@/hooks/use-go';
+import { useWayBack } from '@/hooks/use-go';
 import { useOutbox } from '@/hooks/use-outbox';
 
 const TITLES = {
@@ -16,7 +16,7 @@ const TITLES = {
 const NEEDIEST_FIRST = ['conflict', 'failed', 'held', 'waiting'] as const;
 
 export function UnsentScreen() {
-  const go = useGo();
+  const wayBack = useWayBack();
   const entries = useOutbox();
   const held = heldUpIn(entries);
   const groupOf = (entry: Entry) => (held.has(entry) ? 'held' : entry.state);
@@ -34,7 +34,7 @@ export function UnsentScreen() {
           tone: 'good',
           title: 'Nothing left to send',
           message: 'Work that you save with no signal waits here, and goes out by itself when you are back online.',
-          action: { label: 'Go back', variant: 'outlined', onPress: go.back },
+          action: wayBack,
         }}
       />
     </Screen>

@@ -12,7 +12,7 @@ import type { ScreenProps } from '@/constants/routes';
 import { SPACE } from '@/constants/theme';
 import { useDestination, type Destination } from '@/hooks/directions/use-destination';
 import { useJourney } from '@/hooks/directions/use-journey';
-import { useGo } from '@/hooks/use-go';
+import { useWayBack } from '@/hooks/use-go';
 
 function Directions({ destination }: { destination: Destination }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -34,7 +34,7 @@ function Directions({ destination }: { destination: Destination }) {
 }
 
 function Nowhere({ name, reason }: { name: string; reason: string }) {
-  const action = { label: 'Go back', variant: 'outlined', onPress: useGo().back } as const;
+  const action = useWayBack();
   return (
     <Screen title={name}>
       <EmptyState icon="map-marker-off" tone="muted" title="No position on record" message={reason} action={action} />

@@ -5,8 +5,8 @@ import { NO_MATCH, RosterSearch } from '@/components/inventory/RosterSearch';
 import { ReservationSheet } from '@/components/placement/ReservationSheet';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
+import { dotted } from '@/domain/format';
 import type { RosterLine } from '@/domain/inventory/roster';
-import { dotted } from '@/domain/place-words';
 import { QUERIES } from '@/domain/queries';
 import { useRoster } from '@/hooks/inventory/use-stays';
 

@@ -13,7 +13,7 @@ import type { ScreenProps } from '@/constants/routes';
 import type { InventoryItem } from '@/domain/records/shelter';
 import { useItemForm } from '@/hooks/inventory/use-item-form';
 import { useAccount } from '@/hooks/use-account';
-import { useGo } from '@/hooks/use-go';
+import { useGo, useWayBack } from '@/hooks/use-go';
 import { useRecord } from '@/hooks/use-records';
 
 function Editor({ item }: { item?: InventoryItem }) {
@@ -40,18 +40,13 @@ function Editor({ item }: { item?: InventoryItem }) {
 }
 
 export function InventoryFormScreen({ route: { params } }: ScreenProps<'InventoryForm'>) {
-  const go = useGo();
+  const wayBack = useWayBack();
   const { canAssign } = useAccount().user;
   const item = useRecord('inventory', params?.id);
   if (canAssign) return params?.id && !item ? <MissingRecord kind="inventory" /> : <Editor item={item} />;
   return (
     <Screen title="Inventory">
-      <EmptyState
-        icon="lock-outline"
-        tone="muted"
-        title="Only a coordinator can edit inventory"
-        action={{ label: 'Go back', variant: 'outlined', onPress: go.back }}
-      />
+      <EmptyState icon="lock-outline" tone="muted" title="Only a coordinator can edit inventory" action={wayBack} />
     </Screen>
   );
 }

@@ -10,12 +10,12 @@ import type { ScreenProps } from '@/constants/routes';
 import { SPACE } from '@/constants/theme';
 import { SchemeContext } from '@/context/scheme';
 import { usePhotos } from '@/hooks/media/use-photos';
-import { useGo } from '@/hooks/use-go';
+import { useWayBack } from '@/hooks/use-go';
 
 export function PhotosScreen({ route: { params } }: ScreenProps<'Photos'>) {
   const album = usePhotos(params.parentId, params.photoKey);
   const photo = album.photos[album.index];
-  const action = { label: 'Go back', variant: 'outlined', onPress: useGo().back } as const;
+  const action = useWayBack();
   return (
     // Photos are judged best on a dark ground, whatever the phone's theme. Sheets and dialogs follow their host.
     <SchemeContext value="dark">

@@ -5,7 +5,7 @@ import { MissingRecord } from '@/components/ui/MissingRecord';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/constants/routes';
-import { dotted } from '@/domain/place-words';
+import { dotted } from '@/domain/format';
 import { QUERIES } from '@/domain/queries';
 import { useFormat } from '@/hooks/use-format';
 import { useGo } from '@/hooks/use-go';

@@ -5,7 +5,7 @@ import { IncidentLinks } from '@/components/places/IncidentLinks';
 import { MissingRecord } from '@/components/ui/MissingRecord';
 import { Row } from '@/components/ui/Row';
 import type { ScreenProps } from '@/constants/routes';
-import { dotted } from '@/domain/place-words';
+import { dotted } from '@/domain/format';
 import { usePlace } from '@/hooks/places/use-place';
 import { useFormat } from '@/hooks/use-format';
 import { useGo } from '@/hooks/use-go';

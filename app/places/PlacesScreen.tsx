@@ -11,8 +11,7 @@ import { useMirror } from '@/hooks/use-mirror';
 import { usePosition } from '@/hooks/use-position';
 import { useRecords } from '@/hooks/use-records';
 import { KIND_LOOKS } from '@/constants/icons';
-import { counted } from '@/domain/format';
-import { dotted } from '@/domain/place-words';
+import { counted, dotted } from '@/domain/format';
 
 const LISTS = [
   { value: 'encampments', label: 'Encampments' },

@@ -8,7 +8,7 @@ import { Inline, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { Look } from '@/constants/icons';
 import { useWorkspace } from '@/context/session';
-import { dotted } from '@/domain/place-words';
+import { dotted } from '@/domain/format';
 import type { Owned } from '@/domain/records/fields';
 import { useFormat } from '@/hooks/use-format';
 import { useStaffName } from '@/hooks/use-records';

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Inline, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { tint } from '@/constants/theme';
+import { numeral } from '@/domain/format';
 import { CHARTED_MONTHS, type UseChart } from '@/domain/service-use';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-palette';
@@ -14,8 +15,7 @@ import { usePalette } from '@/hooks/use-palette';
 const BAR = { tallest: 64, shortest: 3 };
 
 /** `current` is false while the figures come from this phone alone. */
-export const inAll = (total: number, current: boolean) =>
-  `${total.toLocaleString('en')} ${current ? 'in all' : 'on this phone'}`;
+export const inAll = (total: number, current: boolean) => `${numeral(total)} ${current ? 'in all' : 'on this phone'}`;
 
 export function ServiceChart({ bars, types, current }: UseChart & { current: boolean }) {
   const { primary, line } = usePalette();
@@ -41,7 +41,7 @@ export function ServiceChart({ bars, types, current }: UseChart & { current: boo
         {bars.map(({ month, total }, index) => (
           <Stack key={month} fill gap="hair">
             <Text variant="badge" centred colour={total > 0 ? 'ink' : 'muted'} numberOfLines={1} adjustsFontSizeToFit>
-              {total.toLocaleString('en')}
+              {numeral(total)}
             </Text>
             <View
               style={{
@@ -59,7 +59,7 @@ export function ServiceChart({ bars, types, current }: UseChart & { current: boo
       {types.length > 0 && (
         <Inline wrap gap="hair">
           {types.map(([type, total]) => (
-            <Badge key={type} label={`${type} × ${total.toLocaleString('en')}`} />
+            <Badge key={type} label={`${type} × ${numeral(total)}`} />
           ))}
         </Inline>
       )}

@@ -5,6 +5,7 @@ import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useWorkspace } from '@/context/session';
+import { numeral } from '@/domain/format';
 import type { ServiceRecord } from '@/domain/records/people';
 import { monthOf } from '@/domain/service-use';
 import { useServiceHistory } from '@/hooks/clients/use-service-history';
@@ -25,7 +26,7 @@ function ServiceRow({ service }: { service: Local<ServiceRecord> }) {
     <Row
       stripe="primary"
       icon={serviceIcon(useRecords('serviceTypes'), serviceType)}
-      title={`${serviceType} × ${quantity.toLocaleString('en')}`}
+      title={`${serviceType} × ${numeral(quantity)}`}
       detail={`${useFormat().day(date)} · ${useStaffName(service.createdBy)}`}
       action={
         mine && (

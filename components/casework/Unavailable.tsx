@@ -1,6 +1,6 @@
 import { ListState, type ListStateProps } from '@/components/ui/ListState';
 import { Screen } from '@/components/ui/Screen';
-import { useGo } from '@/hooks/use-go';
+import { useWayBack } from '@/hooks/use-go';
 
 /** For a link to a record that is gone, or is not this user's to edit. */
 export function Unavailable({
@@ -8,7 +8,7 @@ export function Unavailable({
   reason,
   source,
 }: { title: string; reason: string } & Pick<ListStateProps, 'source'>) {
-  const action = { label: 'Go back', variant: 'outlined', onPress: useGo().back } as const;
+  const action = useWayBack();
   return (
     <Screen title={title}>
       <ListState source={source} empty={{ icon: 'file-lock-outline', tone: 'muted', title: reason, action }} />

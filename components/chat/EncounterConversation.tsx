@@ -4,7 +4,7 @@ import { Screen } from '@/components/ui/Screen';
 import { QUERIES } from '@/domain/queries';
 import { clientName } from '@/domain/records/people';
 import { useFormat } from '@/hooks/use-format';
-import { useGo } from '@/hooks/use-go';
+import { useGo, useWayBack } from '@/hooks/use-go';
 import { useQuery } from '@/hooks/use-query';
 import { useRecord } from '@/hooks/use-records';
 import { Conversation } from './Conversation';
@@ -13,6 +13,7 @@ const GONE = { icon: 'message-off-outline', tone: 'muted', title: 'This chat is 
 
 export function EncounterConversation({ channel }: { channel: string }) {
   const go = useGo();
+  const wayBack = useWayBack();
   const format = useFormat();
   const source = useQuery(QUERIES.encounterWithChat(channel));
   const [encounter] = source.records;
@@ -20,10 +21,7 @@ export function EncounterConversation({ channel }: { channel: string }) {
   if (!encounter) {
     return (
       <Screen title="Chat">
-        <ListState
-          source={source}
-          empty={{ ...GONE, action: { label: 'Go back', variant: 'outlined', onPress: go.back } }}
-        />
+        <ListState source={source} empty={{ ...GONE, action: wayBack }} />
       </Screen>
     );
   }

@@ -1,6 +1,6 @@
 import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
-import { dotted } from '@/domain/place-words';
+import { dotted, numeral } from '@/domain/format';
 import type { InventoryList } from '@/hooks/inventory/use-inventory-list';
 import { useAccount } from '@/hooks/use-account';
 import { useAsOf } from '@/hooks/use-as-of';
@@ -10,7 +10,7 @@ export function InventoryHeading({ list: { filters, source, narrowed, items } }:
   const go = useGo();
   const asOf = useAsOf();
   const { canAssign } = useAccount().user;
-  const found = narrowed && `${items.length.toLocaleString('en')} found`;
+  const found = narrowed && `${numeral(items.length)} found`;
   return (
     <Section
       title={filters.retired ? 'Retired inventory' : 'Inventory today'}

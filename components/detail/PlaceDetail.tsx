@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { KIND_LOOKS } from '@/constants/icons';
 import { SPACE } from '@/constants/theme';
 import { useWorkspace } from '@/context/session';
-import { dotted } from '@/domain/place-words';
+import { dotted } from '@/domain/format';
 import { useFormat } from '@/hooks/use-format';
 import { useGo } from '@/hooks/use-go';
 import { useRecords } from '@/hooks/use-records';

@@ -6,6 +6,7 @@ import { Inline, Stack } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { dialLink } from '@/domain/dial';
+import { numeral } from '@/domain/format';
 import type { InventoryItem } from '@/domain/records/shelter';
 import { useAccount } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
@@ -65,7 +66,7 @@ export function ItemSummary({ item, over }: { item: InventoryItem; over: number 
       {!item.reservable && <Notice tone="muted" icon="archive-outline" title="Retired" detail="It takes nobody new." />}
       {over > 0 && (
         <Notice
-          title={`${over.toLocaleString('en')} over capacity tonight`}
+          title={`${numeral(over)} over capacity tonight`}
           detail="Everyone keeps their place until they are moved or released."
         />
       )}

@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Inline, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { SPACE, tint } from '@/constants/theme';
+import { numeral } from '@/domain/format';
 import { pastNights } from '@/domain/inventory/capacity-changes';
 import { addDays } from '@/domain/local-time';
 import type { InventoryItem } from '@/domain/records/shelter';
@@ -26,7 +27,7 @@ export function OccupancyChart({ item, tonight }: { item: InventoryItem; tonight
       <Stack gap="none">
         <Text variant="strong">{most === 0 ? 'Nobody was placed here' : `${average} a night on average`}</Text>
         <Text variant="secondary">
-          Busiest night {most.toLocaleString('en')} · usual capacity {item.capacity.toLocaleString('en')}
+          Busiest night {numeral(most)} · usual capacity {numeral(item.capacity)}
         </Text>
       </Stack>
       <Inline accessible role="img" aria-label={`People placed each night. ${spoken}`} gap="none">

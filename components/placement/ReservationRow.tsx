@@ -31,12 +31,10 @@ interface Props {
   reservation: Reservation;
   /** Whose name is the title. */
   lead: 'client' | 'shelter';
-  /** Names the shelter beneath the client, for a list that spans several. */
-  withShelter?: boolean;
   onPress(): void;
 }
 
-export function ReservationRow({ reservation, lead, withShelter, onPress }: Props) {
+export function ReservationRow({ reservation, lead, onPress }: Props) {
   const reading = useReading();
   const client = useRecord('clients', reservation.clientId);
   const item = useRecord('inventory', reservation.inventoryId);
@@ -52,12 +50,6 @@ export function ReservationRow({ reservation, lead, withShelter, onPress }: Prop
         }
       : { title: item?.name ?? 'A shelter', icon: ITEM_LOOKS[item?.kind ?? 'shelter_bed'].icon, tone };
   return (
-    <Row
-      {...subject}
-      detail={withShelter && item ? `${item.name} · ${words}` : words}
-      stripe={tone}
-      trailing={<Badge label={label} tone={tone} />}
-      onPress={onPress}
-    />
+    <Row {...subject} detail={words} stripe={tone} trailing={<Badge label={label} tone={tone} />} onPress={onPress} />
   );
 }

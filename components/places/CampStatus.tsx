@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import type { Look } from '@/constants/icons';
 import { CAMP_LOOKS } from '@/constants/map';
-import { dotted } from '@/domain/place-words';
+import { dotted } from '@/domain/format';
 import { QUERIES } from '@/domain/queries';
 import type { Encampment } from '@/domain/records/places';
 import { useCampStatus } from '@/hooks/places/use-camp-status';

@@ -1,7 +1,7 @@
 import { NavigationRouteContext } from '@react-navigation/native';
 import { useContext } from 'react';
 import { Notice } from '@/components/ui/Notice';
-import { counted } from '@/domain/format';
+import { counted, dotted } from '@/domain/format';
 import { useAsOf } from '@/hooks/use-as-of';
 import { useGo } from '@/hooks/use-go';
 import { useOnline } from '@/hooks/use-online';
@@ -18,6 +18,6 @@ export function SyncBanner() {
   const openUnsent = isThere ? undefined : () => go.to('Unsent');
   if (online)
     return stuck > 0 && !isThere && <Notice title={`${counted(stuck, 'change')} not sent`} onPress={openUnsent} />;
-  const title = ['Offline', asOf, entries.length > 0 && `${entries.length} to send`].filter(Boolean).join(' · ');
+  const title = dotted('Offline', asOf, entries.length > 0 && `${entries.length} to send`);
   return <Notice tone="waiting" icon="cloud-off-outline" title={title} onPress={openUnsent} />;
 }

@@ -1,3 +1,4 @@
+import { xor } from 'es-toolkit';
 import type { IconName } from '@/constants/icons';
 import { Chip } from './Chip';
 import { Labelled } from './Labelled';
@@ -54,7 +55,6 @@ export function ChooseMany<T>({
   onChange,
   ...group
 }: Group<T> & { value: readonly T[]; onChange(value: T[]): void }) {
-  const toggle = (picked: T) =>
-    onChange(value.includes(picked) ? value.filter((other) => other !== picked) : [...value, picked]);
+  const toggle = (picked: T) => onChange(xor(value, [picked]));
   return <Chips {...group} role="checkbox" chosen={value} onPick={toggle} />;
 }

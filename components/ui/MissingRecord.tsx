@@ -1,6 +1,6 @@
 import { KIND_LOOKS } from '@/constants/icons';
 import type { Subject } from '@/domain/records/organisation';
-import { useGo } from '@/hooks/use-go';
+import { useWayBack } from '@/hooks/use-go';
 import { useMirror } from '@/hooks/use-mirror';
 import { ListState } from './ListState';
 import { Screen } from './Screen';
@@ -8,7 +8,7 @@ import { Screen } from './Screen';
 /** The screen for a record that this phone does not hold: not yet, or no longer. */
 export function MissingRecord({ kind }: Pick<Subject, 'kind'>) {
   const { label, icon } = KIND_LOOKS[kind];
-  const action = { label: 'Go back', variant: 'outlined', onPress: useGo().back } as const;
+  const action = useWayBack();
   return (
     <Screen title={label}>
       <ListState

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { availability, capacityOn, freeOn, pastOccupancy, staysOn, type Stock } from '@/domain/capacity';
-import { counted, type Format } from '@/domain/format';
+import { counted, numeral, type Format } from '@/domain/format';
 import { WEEKDAYS } from '@/domain/hours';
 import { LIMITS } from '@/domain/limits';
 import { daysBetween, weekdayOf } from '@/domain/local-time';
@@ -17,7 +17,7 @@ export const standingChanges = ({ capacityChanges }: Stock, tonight: string) =>
 /** "15 more tonight", "10 fewer until Friday", "5 more from Saturday to 20 Jan". */
 export function describeChange({ from, to, delta }: CapacityChange, tonight: string, format: Format) {
   const named = (night: string) => (daysBetween(tonight, night) < 7 ? WEEKDAYS[weekdayOf(night)] : format.date(night));
-  const amount = `${Math.abs(delta).toLocaleString('en')} ${delta > 0 ? 'more' : 'fewer'}`;
+  const amount = `${numeral(Math.abs(delta))} ${delta > 0 ? 'more' : 'fewer'}`;
   if (from <= tonight) return to === tonight ? `${amount} tonight` : `${amount} until ${named(to)}`;
   return from === to ? `${amount} on ${named(from)}` : `${amount} from ${named(from)} to ${named(to)}`;
 }

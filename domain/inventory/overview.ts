@@ -1,9 +1,11 @@
 import { sumBy } from 'es-toolkit';
 import { availability, type Availability } from '@/domain/capacity';
+import { numeral } from '@/domain/format';
 import { isOpen } from '@/domain/hours';
 import { localTime } from '@/domain/local-time';
+import { perObject } from '@/domain/per-object';
 import type { InventoryItem } from '@/domain/records/shelter';
-import { fold } from '@/domain/search-text';
+import { fold, soughtWords } from '@/domain/search-text';
 
 export interface Filters {
   openNow: boolean;
@@ -16,15 +18,7 @@ export interface Filters {
 export const NO_FILTERS: Filters = { openNow: false, hasSpace: false, kind: null, retired: false };
 
 // A changed record is a new object, so each placement folds one name again and not every name.
-const folded = new WeakMap<InventoryItem, string>();
-
-export function wordsOf(item: InventoryItem) {
-  const known = folded.get(item);
-  if (known !== undefined) return known;
-  const words = fold(`${item.name} ${item.address ?? ''}`);
-  folded.set(item, words);
-  return words;
-}
+export const wordsOf = perObject(({ name, address }: InventoryItem) => fold(`${name} ${address ?? ''}`));
 
 const isBed = ({ kind }: InventoryItem) => kind === 'shelter_bed';
 
@@ -53,7 +47,7 @@ export const filterItems = (items: readonly InventoryItem[], filters: Filters, n
 
 /** Those whose folded text holds every word typed, in any order. */
 export function withWords<T>(all: readonly T[], typed: string, foldedText: (one: T) => string) {
-  const words = fold(typed).split(' ').filter(Boolean);
+  const words = soughtWords(typed);
   return all.filter((one) => words.every((word) => foldedText(one).includes(word)));
 }
 
@@ -63,8 +57,8 @@ type Space = Pick<Availability, 'free' | 'capacity' | 'over'>;
 
 /** The free count, and the words that follow it. */
 export const spaceWords = ({ free, capacity, over }: Space) => [
-  free.toLocaleString('en'),
-  over > 0 ? `free, ${over.toLocaleString('en')} over` : `of ${capacity.toLocaleString('en')} free`,
+  numeral(free),
+  over > 0 ? `free, ${numeral(over)} over` : `of ${numeral(capacity)} free`,
 ];
 
 /** "18 of 60 free", or "0 free, 3 over". */

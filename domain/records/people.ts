@@ -52,7 +52,7 @@ export const question = z.object({
 });
 export type Question = z.infer<typeof question>;
 
-export const templateFields = z.object({
+const templateFields = z.object({
   title: requiredText(LIMITS.caption, 'A template needs a title'),
   questions: z.array(question).min(1).max(LIMITS.questions),
 });

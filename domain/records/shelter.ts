@@ -3,7 +3,7 @@ import { findOverlap, WEEKDAYS } from '@/domain/hours';
 import { LIMITS } from '@/domain/limits';
 import { clockTime, day, position, requiredText, text, type Stored } from './fields';
 
-export const weeklyHours = z
+const weeklyHours = z
   .array(z.object({ weekday: z.int().min(0).max(6), open: clockTime, close: clockTime }))
   .max(LIMITS.hoursRows, { abort: true, error: `Use at most ${LIMITS.hoursRows} opening periods a week` })
   .superRefine((hours, context) => {
@@ -17,7 +17,7 @@ export type GroupServed = (typeof GROUPS_SERVED)[number];
 const age = z.int('Enter an age in years').min(0, 'An age cannot be negative').max(120, 'Enter an age up to 120');
 
 /** Null always means "not known". */
-export const shelterFacts = z.object({
+const shelterFacts = z.object({
   address: text(LIMITS.address).nullable(),
   position: position.nullable(),
   phone: text(LIMITS.name).nullable(),

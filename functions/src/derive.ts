@@ -7,7 +7,7 @@ import { stamped } from './platform/databases';
 import { onWritten } from './platform/triggers';
 
 /** Reads the contribution afresh instead of trusting the event, which may be an old one. */
-export const applyContribution = (db: Firestore, kind: Kind, id: string) =>
+const applyContribution = (db: Firestore, kind: Kind, id: string) =>
   db.runTransaction(async (transaction) => {
     const contribution = await transaction.get(db.collection(kind).doc(id));
     const derivation = contribution.exists && derivationOf(kind, readRecord(kind, contribution));

@@ -15,7 +15,7 @@ type Tally = Pick<Patch, 'count' | 'latSum' | 'lngSum'>;
 // A phone's map reports zoom 16 as 15.999.
 const ROUNDING = 0.05;
 
-export const stepOf = (zoom: number) => Math.min(Math.floor(zoom + ROUNDING), ZOOM.closest);
+const stepOf = (zoom: number) => Math.min(Math.floor(zoom + ROUNDING), ZOOM.closest);
 
 function cluster(patches: Patch[], zoom: number): PinGroup[] {
   const clusters = new Supercluster<{ patch: Patch }, Tally>({

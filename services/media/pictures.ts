@@ -11,7 +11,7 @@ import { readStaged } from './staging';
 const MEMORY_BYTES = 12_000_000;
 const SLOWEST_DOWNLOAD = 3 * MINUTE;
 
-export const asDataUri = (jpeg: Uint8Array) => `data:image/jpeg;base64,${fromByteArray(jpeg)}`;
+const asDataUri = (jpeg: Uint8Array) => `data:image/jpeg;base64,${fromByteArray(jpeg)}`;
 
 /** Photos ready to draw. They are `data:` URIs, so that no unsealed copy ever reaches the disk. */
 export const picturesOf = perWorkspace((workspace) => {

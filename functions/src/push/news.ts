@@ -1,5 +1,6 @@
 import { audienceOf, messageWords, newsOf, placementsChannel, placementWords, REQUESTS_CHANNEL } from '@/domain/push';
 import { subjectOfChannel } from '@/domain/records/chat';
+import { partyKey } from '@/domain/stays';
 import { identityOf } from '@/domain/thread';
 import { readRecord } from '@/domain/wire';
 import type { Written } from '@/functions/src/platform/triggers';
@@ -39,7 +40,7 @@ export async function announcePlacement(event: Written) {
 
   const shared = {
     // People placed together have a reservation each, and one claim between them.
-    claim: claimPath(REQUESTS_CHANNEL, `${partyIds[0] ?? id}:${news}`),
+    claim: claimPath(REQUESTS_CHANNEL, `${partyKey({ id, partyIds })}:${news}`),
     words: (actor: string) => placementWords(news, actor, partyIds.length),
   };
   if (news === 'requested') {
