@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import { CHUNK_BYTES } from '@/domain/photos';
+import { CHUNK_BYTES } from '@/domain/media/photos';
 import { Refusal } from '@/domain/refusal';
 import { orGiveUp, Unreachable } from '@/services/failures';
 import type { MediaStore } from '@/services/media/media-store';

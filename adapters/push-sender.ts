@@ -1,7 +1,7 @@
 import { chunk, partition } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
-import { ANDROID_CHANNEL, type PushAddress, type PushMessage, type Recipient } from '@/domain/push';
+import { ANDROID_CHANNEL, type PushAddress, type PushMessage, type Recipient } from '@/domain/chat/push';
 import type { PushSender } from '@/services/push/push-service';
 
 /** gorush's default `max_notification`. */

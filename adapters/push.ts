@@ -1,7 +1,7 @@
 import { noop, once } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { ANDROID_CHANNEL, pushAddress } from '@/domain/push';
+import { ANDROID_CHANNEL, pushAddress } from '@/domain/chat/push';
 import type { PushReceiver } from '@/services/push/push-service';
 
 const askOnce = once(async () => {

@@ -1,7 +1,7 @@
-import type { ArrivalState } from '@/domain/arrival';
-import type { Availability } from '@/domain/capacity';
-import type { Verdict } from '@/domain/fit';
+import type { Availability } from '@/domain/inventory/capacity';
 import { MINUTE } from '@/domain/local-time';
+import type { ArrivalState } from '@/domain/placement/arrival';
+import type { Verdict } from '@/domain/placement/fit';
 import type { Need } from '@/domain/records/people';
 import type { InventoryItem, ReservationState } from '@/domain/records/shelter';
 import type { Look } from './icons';

@@ -4,8 +4,8 @@ import { useEffect, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useWorkspace } from '@/context/session';
-import { asConflict, type Change } from '@/domain/changes';
 import { sighting } from '@/domain/records/fields';
+import { asConflict, type Change } from '@/domain/sync/changes';
 import { useTask } from './use-task';
 
 // A position that filled itself in is not worth a draft: the next visit would open at the old spot.

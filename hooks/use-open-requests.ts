@@ -1,6 +1,6 @@
 import { sortBy, uniqBy } from 'es-toolkit';
-import { QUERIES } from '@/domain/queries';
 import { partyKey } from '@/domain/stays';
+import { QUERIES } from '@/domain/sync/queries';
 import { useQuery } from './use-query';
 
 /** `records` has one reservation per person. `requests` has one per party, longest wait first. */

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useWorkspace } from '@/context/session';
-import { answer, PAGE_SIZE, type Query } from '@/domain/queries';
 import type { Kind } from '@/domain/records';
+import { answer, PAGE_SIZE, type Query } from '@/domain/sync/queries';
 import { UNANSWERED } from '@/services/sync/watcher';
 import { useSource } from './use-mirror';
 import { useRecords } from './use-records';

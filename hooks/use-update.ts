@@ -4,7 +4,7 @@ import { useSyncExternalStore } from 'react';
 import { Linking, Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { useSession } from '@/context/session';
-import { storeLink, updateNeed } from '@/domain/updates';
+import { storeLink, updateNeed } from '@/domain/launch/updates';
 
 const NO_CHANGES = () => noop;
 

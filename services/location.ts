@@ -1,6 +1,6 @@
 import { AppState, type NativeEventSubscription } from 'react-native';
 import { createStore } from 'zustand/vanilla';
-import { isJitter } from '@/domain/jitter';
+import { isJitter } from '@/domain/map/jitter';
 import type { Sighting } from '@/domain/records/fields';
 
 /** `ask` may show the system's permission prompt. `insist` goes on to Settings where no prompt can be shown. */

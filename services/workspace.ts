@@ -1,8 +1,8 @@
 import { isEqual, noop } from 'es-toolkit';
 import { doc, onSnapshot } from 'firebase/firestore';
 import { createStore } from 'zustand/vanilla';
-import { QUERIES } from '@/domain/queries';
-import { referencesOf } from '@/domain/references';
+import { QUERIES } from '@/domain/sync/queries';
+import { referencesOf } from '@/domain/sync/references';
 import { within, type DeviceStorage } from '@/storage/device-storage';
 import { readEnvironment, readMembership, type Account } from './account/membership';
 import type { Backend } from './backend';

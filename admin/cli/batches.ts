@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 import type { DocumentReference, Firestore, Query, QueryDocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import type { Kind, Records } from '@/domain/records';
-import { readRecord } from '@/domain/wire';
+import { readRecord } from '@/domain/sync/wire';
 import { inSteps } from './progress';
 
 const BATCH_SIZE = 500;

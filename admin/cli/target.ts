@@ -3,7 +3,7 @@ import { applicationDefault, getApps, initializeApp } from 'firebase-admin/app';
 import type { Firestore } from 'firebase-admin/firestore';
 import { readSettings, type Settings } from '@/admin/settings';
 import type { Environment } from '@/domain/records/organisation';
-import { fromWire } from '@/domain/wire';
+import { fromWire } from '@/domain/sync/wire';
 import { databaseOf, environmentList } from '@/functions/src/platform/databases';
 import { refuse, say } from './output';
 

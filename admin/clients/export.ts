@@ -8,7 +8,7 @@ import { inSteps } from '@/admin/cli/progress';
 import { readEnvironment, type TargetOptions } from '@/admin/cli/target';
 import type { Fields } from '@/domain/records';
 import { clientName } from '@/domain/records/people';
-import { fromWire, toWire } from '@/domain/wire';
+import { fromWire, toWire } from '@/domain/sync/wire';
 import { readMedia } from '@/functions/src/media/store';
 import { byKind, countsOf, holdingsOf, readClient } from './holdings';
 

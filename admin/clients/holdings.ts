@@ -2,11 +2,11 @@ import { mapValues } from 'es-toolkit';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { refuse } from '@/admin/cli/output';
 import type { Target } from '@/admin/cli/target';
-import { parseOrRefuse } from '@/domain/changes';
 import type { Kind } from '@/domain/records';
 import { channelOf } from '@/domain/records/chat';
 import { id as recordId } from '@/domain/records/fields';
-import { readRecord } from '@/domain/wire';
+import { parseOrRefuse } from '@/domain/sync/changes';
+import { readRecord } from '@/domain/sync/wire';
 
 /** It may be a tombstone. */
 export async function readClient({ db, environment }: Target, id: string) {

@@ -2,7 +2,7 @@ import { columns, refuse } from '@/admin/cli/output';
 import { openEnvironment, openProject, type TargetOptions } from '@/admin/cli/target';
 import { settingsFile } from '@/admin/settings';
 import type { Environment } from '@/domain/records/organisation';
-import { STARTER_TYPES } from '@/domain/starter-types';
+import { STARTER_TYPES } from '@/domain/records/starter-types';
 import { databaseOf, environmentList, stamped } from '@/functions/src/platform/databases';
 import { withDetails } from './details';
 

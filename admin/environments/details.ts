@@ -2,10 +2,10 @@ import { isUndefined, omitBy } from 'es-toolkit';
 import { gt } from 'semver';
 import { z } from 'zod';
 import { refuse } from '@/admin/cli/output';
-import { parseOrRefuse } from '@/domain/changes';
 import { LIMITS } from '@/domain/limits';
 import { position, requiredText } from '@/domain/records/fields';
 import type { Environment } from '@/domain/records/organisation';
+import { parseOrRefuse } from '@/domain/sync/changes';
 
 /** An abbreviation such as EST would ignore summer time, and phones do not all know it. */
 function placeZone(timeZone: string) {

@@ -3,7 +3,7 @@ import { getAuth, type UserIdentifier } from 'firebase-admin/auth';
 import { refuse } from '@/admin/cli/output';
 import type { Project, Target } from '@/admin/cli/target';
 import type { User } from '@/domain/records/organisation';
-import { fromWire } from '@/domain/wire';
+import { fromWire } from '@/domain/sync/wire';
 import { adminApp, databaseOf } from '@/functions/src/platform/databases';
 
 const LOOKUPS_AT_ONCE = 100;

@@ -2,8 +2,8 @@ import { groupBy } from 'es-toolkit';
 import { EntryCard } from '@/components/sync/EntryCard';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
-import type { Entry } from '@/domain/changes';
-import { heldUpIn } from '@/domain/unsent';
+import type { Entry } from '@/domain/sync/changes';
+import { heldUpIn } from '@/domain/sync/unsent';
 import { useWayBack } from '@/hooks/use-go';
 import { useOutbox } from '@/hooks/use-outbox';
 

@@ -1,7 +1,7 @@
 import { AssessmentAnswers } from '@/components/casework/AssessmentAnswers';
 import { AssessmentForm } from '@/components/casework/AssessmentForm';
-import { Unavailable } from '@/components/casework/Unavailable';
 import { MissingRecord } from '@/components/ui/MissingRecord';
+import { Unavailable } from '@/components/ui/Unavailable';
 import type { ScreenProps } from '@/constants/routes';
 import { useAssessment } from '@/hooks/clients/use-assessment';
 import { useRecord } from '@/hooks/use-records';

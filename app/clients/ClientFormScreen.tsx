@@ -1,5 +1,5 @@
-import { OwnRecord } from '@/components/casework/OwnRecord';
 import { EditClientForm, NewClientForm } from '@/components/clients/ClientForms';
+import { OwnRecord } from '@/components/forms/OwnRecord';
 import type { ScreenProps } from '@/constants/routes';
 
 export function ClientFormScreen({ route: { params } }: ScreenProps<'ClientForm'>) {

@@ -1,9 +1,9 @@
 import type { ComponentType } from 'react';
 import { EncounterForm } from '@/components/casework/EncounterForm';
 import { NoteForm } from '@/components/casework/NoteForm';
-import { OwnRecord } from '@/components/casework/OwnRecord';
 import type { EntryFormProps } from '@/components/casework/props';
 import { ServiceForm } from '@/components/casework/ServiceForm';
+import { OwnRecord } from '@/components/forms/OwnRecord';
 import { MissingRecord } from '@/components/ui/MissingRecord';
 import type { Routes, ScreenProps } from '@/constants/routes';
 import type { Records } from '@/domain/records';

@@ -7,7 +7,7 @@ import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { dotted } from '@/domain/format';
 import type { RosterLine } from '@/domain/inventory/roster';
-import { QUERIES } from '@/domain/queries';
+import { QUERIES } from '@/domain/sync/queries';
 import { useRoster } from '@/hooks/inventory/use-stays';
 
 const NOBODY = {

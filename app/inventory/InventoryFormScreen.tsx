@@ -1,4 +1,4 @@
-import { FormScreen } from '@/components/casework/FormScreen';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { BasicsFields } from '@/components/inventory/BasicsFields';
 import { ContactFields } from '@/components/inventory/ContactFields';
 import { FactFields } from '@/components/inventory/FactFields';

@@ -1,16 +1,16 @@
 import { lowerFirst } from 'es-toolkit';
 import { useState } from 'react';
 import { CapacitySheet } from '@/components/inventory/CapacitySheet';
-import { ItemSummary } from '@/components/inventory/ItemSummary';
 import { ItemFacts } from '@/components/inventory/ItemFacts';
+import { ItemSummary } from '@/components/inventory/ItemSummary';
 import { ItemViews } from '@/components/inventory/ItemViews';
 import { Retirement } from '@/components/inventory/Retirement';
 import { Button } from '@/components/ui/Button';
 import { MissingRecord } from '@/components/ui/MissingRecord';
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenProps } from '@/constants/routes';
-import { availability } from '@/domain/capacity';
 import { describeState } from '@/domain/hours';
+import { availability } from '@/domain/inventory/capacity';
 import { describeSpace } from '@/domain/inventory/overview';
 import { useAccount } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { KIND_LOOKS } from '@/constants/icons';
 import type { ScreenProps } from '@/constants/routes';
-import { byId } from '@/domain/queries';
+import { byId } from '@/domain/sync/queries';
 import { usePhotos } from '@/hooks/media/use-photos';
 import { useFormat } from '@/hooks/use-format';
 import { useGo } from '@/hooks/use-go';

@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/constants/routes';
 import { dotted } from '@/domain/format';
-import { QUERIES } from '@/domain/queries';
+import { QUERIES } from '@/domain/sync/queries';
 import { useFormat } from '@/hooks/use-format';
 import { useGo } from '@/hooks/use-go';
 import { useQuery } from '@/hooks/use-query';

@@ -1,8 +1,8 @@
-import { OwnRecord } from '@/components/casework/OwnRecord';
+import { OwnRecord } from '@/components/forms/OwnRecord';
 import { SiteForm } from '@/components/places/SiteForm';
 import type { ScreenProps } from '@/constants/routes';
-import { creation, edit } from '@/domain/changes';
 import type { Encampment } from '@/domain/records/places';
+import { creation, edit } from '@/domain/sync/changes';
 import { useSiteForm } from '@/hooks/places/use-site-form';
 
 function CampForm({ camp }: { camp?: Encampment }) {

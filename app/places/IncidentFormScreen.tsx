@@ -1,9 +1,9 @@
-import { OwnRecord } from '@/components/casework/OwnRecord';
+import { OwnRecord } from '@/components/forms/OwnRecord';
 import { SiteForm } from '@/components/places/SiteForm';
 import { TypeField } from '@/components/places/TypeField';
 import type { ScreenProps } from '@/constants/routes';
+import { incidentChange } from '@/domain/places/forms';
 import type { Incident } from '@/domain/records/places';
-import { incidentChange } from '@/domain/site-forms';
 import { useSiteForm } from '@/hooks/places/use-site-form';
 import { useRecords } from '@/hooks/use-records';
 

@@ -2,7 +2,7 @@ import { ActivityRow } from '@/components/activities/ActivityRow';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { useWorkspace } from '@/context/session';
-import { QUERIES } from '@/domain/queries';
+import { QUERIES } from '@/domain/sync/queries';
 import { useFormat } from '@/hooks/use-format';
 import { useGo } from '@/hooks/use-go';
 import { useQuery } from '@/hooks/use-query';

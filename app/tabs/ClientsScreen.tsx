@@ -1,8 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
-import { UnsavedNotice } from '@/components/casework/UnsavedNotice';
 import { ClientRow } from '@/components/clients/ClientRow';
 import { NO_MATCH, SEARCH_LABEL } from '@/components/clients/search-wording';
+import { UnsavedNotice } from '@/components/forms/UnsavedNotice';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';

@@ -10,7 +10,7 @@ import { RegionMap } from '@/components/map/RegionMap';
 import { Stack } from '@/components/ui/Layout';
 import { ZOOM } from '@/constants/map';
 import { SIZE, SPACE } from '@/constants/theme';
-import { PIN_KINDS, type PinKind } from '@/domain/pin-tree';
+import { PIN_KINDS, type PinKind } from '@/domain/map/pin-tree';
 import { useChosenPlace } from '@/hooks/places/use-chosen-place';
 import { useMapCamera } from '@/hooks/places/use-map-camera';
 import { useAccount } from '@/hooks/use-account';

@@ -3,9 +3,9 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { workLook } from '@/constants/work';
 import type { Activity } from '@/domain/records/organisation';
-import { useRecordName } from '@/hooks/chat/use-record-name';
 import { useFormat } from '@/hooks/use-format';
 import { useGo } from '@/hooks/use-go';
+import { useRecordName } from '@/hooks/use-record-name';
 import type { Local } from '@/services/sync/table';
 
 export function ActivityRow({ activity }: { activity: Local<Activity> }) {

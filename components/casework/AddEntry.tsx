@@ -1,7 +1,7 @@
+import { UnsavedNotice } from '@/components/forms/UnsavedNotice';
 import { Button } from '@/components/ui/Button';
 import { useGo } from '@/hooks/use-go';
 import { entryDraft } from '@/services/casework/draft-keys';
-import { UnsavedNotice } from './UnsavedNotice';
 
 const FORMS = {
   note: { screen: 'NoteForm', label: 'Add case note' },

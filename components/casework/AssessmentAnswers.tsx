@@ -6,7 +6,7 @@ import { Rows } from '@/components/ui/Rows';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
-import { entryFor, progressOf } from '@/domain/assessments';
+import { entryFor, progressOf } from '@/domain/clients/assessments';
 import { clientName, type Assessment, type Client } from '@/domain/records/people';
 import { useFormat } from '@/hooks/use-format';
 import { useGo } from '@/hooks/use-go';

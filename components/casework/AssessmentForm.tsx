@@ -7,7 +7,7 @@ import { Meter } from '@/components/ui/Meter';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { entryFor, obstacleTo, readAnswer } from '@/domain/assessments';
+import { entryFor, obstacleTo, readAnswer } from '@/domain/clients/assessments';
 import { clientName, type Client, type Question } from '@/domain/records/people';
 import { useSitting } from '@/hooks/clients/use-sitting';
 import type { Paper } from '@/services/casework/sitting';

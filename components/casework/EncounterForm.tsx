@@ -1,17 +1,17 @@
 import { pick } from 'es-toolkit';
 import { useController } from 'react-hook-form';
+import { bound } from '@/components/forms/bound';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { FormField } from '@/components/ui/FormField';
 import { useWorkspace } from '@/context/session';
-import { edit } from '@/domain/changes';
-import { encounterAt, encounterForm } from '@/domain/client-forms';
+import { encounterAt, encounterForm } from '@/domain/clients/forms';
 import { channelOf } from '@/domain/records/chat';
 import { clientName, type Encounter } from '@/domain/records/people';
+import { edit } from '@/domain/sync/changes';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useGo } from '@/hooks/use-go';
 import { entryDraft } from '@/services/casework/draft-keys';
 import { newId } from '@/services/ids';
-import { bound } from './bound';
-import { FormScreen } from './FormScreen';
 import { MeetingNotice, MeetingPicker } from './MeetingPicker';
 import type { EntryFormProps } from './props';
 

@@ -5,7 +5,7 @@ import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import type { Look } from '@/constants/icons';
 import { coordinates } from '@/domain/format';
-import { QUERIES } from '@/domain/queries';
+import { QUERIES } from '@/domain/sync/queries';
 import { useGo } from '@/hooks/use-go';
 import { useQuery } from '@/hooks/use-query';
 import { entryDraft } from '@/services/casework/draft-keys';

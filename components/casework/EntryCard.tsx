@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { UnsavedNotice } from '@/components/forms/UnsavedNotice';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Card } from '@/components/ui/Card';
 import { FoldedText } from '@/components/ui/FoldedText';
@@ -13,7 +14,6 @@ import type { Owned } from '@/domain/records/fields';
 import { useFormat } from '@/hooks/use-format';
 import { useStaffName } from '@/hooks/use-records';
 import type { Local } from '@/services/sync/table';
-import { UnsavedNotice } from './UnsavedNotice';
 
 interface Props {
   look: Look;

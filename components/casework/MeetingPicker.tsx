@@ -1,9 +1,9 @@
 import { PositionPicker } from '@/components/map/PositionPicker';
 import { Notice } from '@/components/ui/Notice';
 import { useWorkspace } from '@/context/session';
-import type { Meeting } from '@/domain/client-forms';
+import type { Meeting } from '@/domain/clients/forms';
 import { MINUTE } from '@/domain/local-time';
-import { sightingOf } from '@/domain/placed';
+import { sightingOf } from '@/domain/places/placed';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 

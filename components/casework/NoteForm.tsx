@@ -1,14 +1,14 @@
+import { FormScreen } from '@/components/forms/FormScreen';
 import { FormField } from '@/components/ui/FormField';
 import { useWorkspace } from '@/context/session';
-import { creation, edit } from '@/domain/changes';
-import { noteForm } from '@/domain/client-forms';
+import { noteForm } from '@/domain/clients/forms';
 import { LIMITS } from '@/domain/limits';
 import { clientName, type CaseNote } from '@/domain/records/people';
+import { creation, edit } from '@/domain/sync/changes';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useGo } from '@/hooks/use-go';
 import { entryDraft } from '@/services/casework/draft-keys';
 import { newId } from '@/services/ids';
-import { FormScreen } from './FormScreen';
 import type { EntryFormProps } from './props';
 
 export function NoteForm({ client, editing }: EntryFormProps<CaseNote>) {

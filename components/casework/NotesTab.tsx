@@ -1,6 +1,6 @@
 import { List } from '@/components/ui/List';
 import type { Look } from '@/constants/icons';
-import { QUERIES } from '@/domain/queries';
+import { QUERIES } from '@/domain/sync/queries';
 import { useGo } from '@/hooks/use-go';
 import { useQuery } from '@/hooks/use-query';
 import { entryDraft } from '@/services/casework/draft-keys';

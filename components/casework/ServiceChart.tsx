@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { Inline, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { tint } from '@/constants/theme';
+import { CHARTED_MONTHS, type UseChart } from '@/domain/clients/service-use';
 import { numeral } from '@/domain/format';
-import { CHARTED_MONTHS, type UseChart } from '@/domain/service-use';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-palette';
 

@@ -1,23 +1,23 @@
 import { findKey, pick } from 'es-toolkit';
 import { useController } from 'react-hook-form';
+import { bound } from '@/components/forms/bound';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { ChooseOne } from '@/components/ui/Choices';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { Stepper } from '@/components/ui/Stepper';
 import { WhenField } from '@/components/ui/WhenField';
 import { useWorkspace } from '@/context/session';
-import { creation, edit } from '@/domain/changes';
-import { serviceForm } from '@/domain/client-forms';
+import { serviceForm } from '@/domain/clients/forms';
 import { LIMITS } from '@/domain/limits';
 import { clientName, type ServiceRecord } from '@/domain/records/people';
+import { creation, edit } from '@/domain/sync/changes';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useFormat } from '@/hooks/use-format';
 import { useGo } from '@/hooks/use-go';
 import { useRecords } from '@/hooks/use-records';
 import { entryDraft } from '@/services/casework/draft-keys';
 import { newId } from '@/services/ids';
-import { bound } from './bound';
-import { FormScreen } from './FormScreen';
 import type { EntryFormProps } from './props';
 import { serviceOptions } from './service-options';
 

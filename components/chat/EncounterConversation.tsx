@@ -1,8 +1,8 @@
 import { IconButton } from '@/components/ui/IconButton';
 import { ListState } from '@/components/ui/ListState';
 import { Screen } from '@/components/ui/Screen';
-import { QUERIES } from '@/domain/queries';
 import { clientName } from '@/domain/records/people';
+import { QUERIES } from '@/domain/sync/queries';
 import { useFormat } from '@/hooks/use-format';
 import { useGo, useWayBack } from '@/hooks/use-go';
 import { useQuery } from '@/hooks/use-query';

@@ -3,7 +3,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { PhotoField } from '@/components/media/PhotoField';
 import { FormField } from '@/components/ui/FormField';
 import { Inline, Stack } from '@/components/ui/Layout';
-import type { ClientValues } from '@/domain/client-forms';
+import type { ClientValues } from '@/domain/clients/forms';
 
 const NAME = { autoCapitalize: 'words', autoCorrect: false } as const;
 

@@ -3,7 +3,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Inline } from '@/components/ui/Layout';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { bornAndSeen } from '@/domain/client-summary';
+import { bornAndSeen } from '@/domain/clients/summary';
 import { counted } from '@/domain/format';
 import { clientName, type Client } from '@/domain/records/people';
 import { useFormat } from '@/hooks/use-format';

@@ -3,7 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { Stack } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Rows } from '@/components/ui/Rows';
-import type { ClientValues } from '@/domain/client-forms';
+import type { ClientValues } from '@/domain/clients/forms';
 import { useClientAnswers } from '@/hooks/clients/use-client-search';
 import { useGo } from '@/hooks/use-go';
 import { ClientRow } from './ClientRow';

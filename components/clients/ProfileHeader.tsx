@@ -4,7 +4,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Inline, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useWorkspace } from '@/context/session';
-import { bornAndSeen } from '@/domain/client-summary';
+import { bornAndSeen } from '@/domain/clients/summary';
 import { clientName, type Client } from '@/domain/records/people';
 import { useFormat } from '@/hooks/use-format';
 import { useGo } from '@/hooks/use-go';

@@ -5,18 +5,18 @@ import { ReservationSheet } from '@/components/placement/ReservationSheet';
 import { Button } from '@/components/ui/Button';
 import { Inline, Stack } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
+import { Shelf } from '@/components/ui/Shelf';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useWorkspace } from '@/context/session';
 import { endingFirst, type Stay } from '@/domain/inventory/roster';
-import { QUERIES } from '@/domain/queries';
-import { untilWords } from '@/domain/stay-words';
+import { untilWords } from '@/domain/placement/stay-words';
+import { QUERIES } from '@/domain/sync/queries';
 import { nameOf, useStays } from '@/hooks/inventory/use-stays';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-palette';
 import { useRecord } from '@/hooks/use-records';
-import { Shelf } from './Shelf';
 
 const AT_A_TIME = 5;
 

@@ -1,7 +1,7 @@
 import { Chip } from '@/components/ui/Chip';
+import { Shelf } from '@/components/ui/Shelf';
 import type { Filters } from '@/domain/inventory/overview';
 import type { InventoryList } from '@/hooks/inventory/use-inventory-list';
-import { Shelf } from './Shelf';
 
 export function FilterChips({ list: { filters, setFilters, search, setSearch, anyRetired } }: { list: InventoryList }) {
   const toggle = (name: Exclude<keyof Filters, 'kind'>) => ({

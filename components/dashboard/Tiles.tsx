@@ -1,7 +1,7 @@
 import { Inline } from '@/components/ui/Layout';
 import { Tile } from '@/components/ui/Tile';
 import { bedsFree } from '@/domain/inventory/overview';
-import { QUERIES } from '@/domain/queries';
+import { QUERIES } from '@/domain/sync/queries';
 import { useStays } from '@/hooks/inventory/use-stays';
 import { useGo } from '@/hooks/use-go';
 import { useMirror, type Source } from '@/hooks/use-mirror';

@@ -4,7 +4,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { useToast } from '@/context/toast';
 import { coordinates, dotted } from '@/domain/format';
-import { precision } from '@/domain/place-words';
+import { precision } from '@/domain/places/words';
 import type { Position } from '@/domain/records/fields';
 import { useFormat } from '@/hooks/use-format';
 import { useTask } from '@/hooks/use-task';

@@ -2,9 +2,9 @@ import { orderBy } from 'es-toolkit';
 import { PlaceRow } from '@/components/places/PlaceRow';
 import { Stack } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
+import { ShortList } from '@/components/ui/ShortList';
 import { useGo } from '@/hooks/use-go';
 import { useRecords } from '@/hooks/use-records';
-import { ShortList } from './ShortList';
 
 interface Props {
   clientId?: string;

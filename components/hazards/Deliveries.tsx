@@ -6,7 +6,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useWorkspace } from '@/context/session';
 import { counted } from '@/domain/format';
-import { deliveryTo, mayResend, reachOf } from '@/domain/hazard-notice';
+import { deliveryTo, mayResend, reachOf } from '@/domain/hazards/notice';
 import type { HazardReport } from '@/domain/records/places';
 import { useAccount } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';

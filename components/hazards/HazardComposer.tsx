@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { FormScreen } from '@/components/casework/FormScreen';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { Button, ButtonRow, type ButtonProps } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';

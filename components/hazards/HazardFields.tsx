@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { useController } from 'react-hook-form';
-import { bound } from '@/components/casework/bound';
+import { bound } from '@/components/forms/bound';
 import { PositionPicker } from '@/components/map/PositionPicker';
 import { PhotoField } from '@/components/media/PhotoField';
 import { ChooseMany, ChooseOne } from '@/components/ui/Choices';

@@ -1,12 +1,12 @@
 import { orderBy } from 'es-toolkit';
-import { ShortList } from '@/components/detail/ShortList';
 import { Badge } from '@/components/ui/Badge';
 import { knownIcon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { ShortList } from '@/components/ui/ShortList';
 import { KIND_LOOKS } from '@/constants/icons';
-import { reachOf, statusOf } from '@/domain/hazard-notice';
-import { QUERIES } from '@/domain/queries';
+import { reachOf, statusOf } from '@/domain/hazards/notice';
+import { QUERIES } from '@/domain/sync/queries';
 import { useFormat } from '@/hooks/use-format';
 import { useGo } from '@/hooks/use-go';
 import { useNow } from '@/hooks/use-now';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { noticeOf, type Sighted } from '@/domain/hazard-notice';
+import { noticeOf, type Sighted } from '@/domain/hazards/notice';
 import { useAccount } from '@/hooks/use-account';
 
 /** The notice, word for word as providers get it. Its photo is the child. */

@@ -1,5 +1,5 @@
 import type { Look } from '@/constants/icons';
-import { routeOf } from '@/domain/hazard-notice';
+import { routeOf } from '@/domain/hazards/notice';
 import type { Provider } from '@/domain/records/organisation';
 import type { Delivery } from '@/domain/records/places';
 

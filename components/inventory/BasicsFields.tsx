@@ -1,11 +1,11 @@
 import { ChooseOne } from '@/components/ui/Choices';
 import { FormField } from '@/components/ui/FormField';
+import { Pair } from '@/components/ui/Pair';
 import { WhenField } from '@/components/ui/WhenField';
 import { ITEM_LOOKS } from '@/constants/placement';
 import { FIELD_LABELS } from '@/domain/inventory/facts';
 import { DEFAULT_CHECK_OUT, inventoryFields, type InventoryItem } from '@/domain/records/shelter';
 import { useItemField, type ItemControl } from '@/hooks/inventory/use-item-field';
-import { Pair } from './Pair';
 
 const KINDS = inventoryFields.shape.kind.options.map((value) => ({ value, ...ITEM_LOOKS[value] }));
 

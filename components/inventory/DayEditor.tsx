@@ -2,11 +2,11 @@ import { isEqual } from 'es-toolkit';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Inline, Stack } from '@/components/ui/Layout';
+import { Pair } from '@/components/ui/Pair';
 import { WhenField } from '@/components/ui/WhenField';
 import { SPACE } from '@/constants/theme';
 import { ALL_DAY, OVERNIGHT, periodAfter, runsOvernight, WEEK, type Period } from '@/domain/inventory/week';
 import { LIMITS } from '@/domain/limits';
-import { Pair } from './Pair';
 
 const PRESETS = { Closed: [], '24 hours': [ALL_DAY], 'Set times': [OVERNIGHT] };
 const MOST_PERIODS = LIMITS.hoursRows / WEEK.length;

@@ -1,11 +1,11 @@
 import { upperFirst } from 'es-toolkit';
 import { ChooseMany, ChooseOne } from '@/components/ui/Choices';
 import { FormField } from '@/components/ui/FormField';
+import { Pair } from '@/components/ui/Pair';
 import { Section } from '@/components/ui/Section';
 import { FIELD_LABELS, NOT_KNOWN } from '@/domain/inventory/facts';
 import { GROUPS_SERVED } from '@/domain/records/shelter';
 import { useItemField, type ItemControl } from '@/hooks/inventory/use-item-field';
-import { Pair } from './Pair';
 
 const GROUPS = GROUPS_SERVED.map((value) => ({ value, label: upperFirst(value) }));
 const QUESTIONS = ['pets', 'couples', 'stepFree', 'idRequired'] as const;

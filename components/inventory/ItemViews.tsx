@@ -5,14 +5,14 @@ import { List } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
 import type { RosterLine } from '@/domain/inventory/roster';
-import { QUERIES } from '@/domain/queries';
 import type { InventoryItem } from '@/domain/records/shelter';
+import { QUERIES } from '@/domain/sync/queries';
 import { useRoster } from '@/hooks/inventory/use-stays';
 import { useOpenRequests } from '@/hooks/use-open-requests';
 import { CapacityPanel } from './CapacityPanel';
 import { ItemFacts } from './ItemFacts';
-import { NO_MATCH, RosterSearch } from './RosterSearch';
 import { RosterRow } from './RosterRow';
+import { NO_MATCH, RosterSearch } from './RosterSearch';
 import { WaitingPanel } from './WaitingPanel';
 
 const NOBODY = {

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { KIND_LOOKS } from '@/constants/icons';
 import { ARRIVAL_LOOKS } from '@/constants/placement';
 import type { RosterLine } from '@/domain/inventory/roster';
-import { expectedWords } from '@/domain/stay-words';
+import { expectedWords } from '@/domain/placement/stay-words';
 import { useReading } from '@/hooks/placement/use-reading';
 import { useReservationActions } from '@/hooks/placement/use-reservation-actions';
 

@@ -1,8 +1,8 @@
 import { sortBy } from 'es-toolkit';
-import { ShortList } from '@/components/detail/ShortList';
 import { ReservationRow } from '@/components/placement/ReservationRow';
 import { ListState } from '@/components/ui/ListState';
 import { Section } from '@/components/ui/Section';
+import { ShortList } from '@/components/ui/ShortList';
 import type { Reservation } from '@/domain/records/shelter';
 import type { Source } from '@/hooks/use-mirror';
 

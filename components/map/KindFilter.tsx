@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { KIND_LOOKS } from '@/constants/icons';
 import { RADIUS, SPACE, tint } from '@/constants/theme';
-import { PIN_KINDS, type PinKind } from '@/domain/pin-tree';
+import { PIN_KINDS, type PinKind } from '@/domain/map/pin-tree';
 import { usePalette } from '@/hooks/use-palette';
 import { lightHaptic } from '@/services/haptics';
 

@@ -2,7 +2,7 @@ import { Fragment, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { Marker, Polyline } from 'react-native-maps';
 import { MAP } from '@/constants/map';
-import { metresBetween } from '@/domain/geo';
+import { metresBetween } from '@/domain/map/geo';
 import { usePalette, useScheme } from '@/hooks/use-palette';
 import { mountOrder } from '@/services/map/mount-order';
 import { artOf, boxOf, MarkerArt } from './MarkerArt';

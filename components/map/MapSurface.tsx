@@ -4,7 +4,7 @@ import MapView, { PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import { GROUNDS, MAP } from '@/constants/map';
 import { googleStyle } from '@/constants/map-styles';
-import { boundsOf, zoomShowing, type Camera, type Viewport } from '@/domain/viewport';
+import { boundsOf, zoomShowing, type Camera, type Viewport } from '@/domain/map/viewport';
 import { useGroundTap } from '@/hooks/places/use-ground-tap';
 import { useInFront } from '@/hooks/places/use-in-front';
 import { useScheme } from '@/hooks/use-palette';

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { GROUNDS, MAP, ZOOM } from '@/constants/map';
 import { browserStyle } from '@/constants/map-styles';
 import { SPACE } from '@/constants/theme';
-import type { Camera } from '@/domain/viewport';
+import type { Camera } from '@/domain/map/viewport';
 import { usePalette, useScheme } from '@/hooks/use-palette';
 import { artOf, MarkerArt } from './MarkerArt';
 import { layerOf, uncovered, type MapMarker, type SurfaceProps } from './surface';

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { DETAIL_OF } from '@/constants/map';
 import { floating } from '@/constants/theme';
 import { counted, dotted } from '@/domain/format';
-import { away } from '@/domain/place-words';
+import { away } from '@/domain/places/words';
 import type { Position } from '@/domain/records/fields';
 import { useBackKey } from '@/hooks/use-back-key';
 import { useFormat } from '@/hooks/use-format';

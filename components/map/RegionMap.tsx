@@ -1,10 +1,10 @@
 import { useState, type ComponentProps } from 'react';
-import { OneSpotSheet } from '@/components/places/OneSpotSheet';
 import { NewCampSheet } from '@/components/places/NewCampSheet';
+import { OneSpotSheet } from '@/components/places/OneSpotSheet';
 import { MAP } from '@/constants/map';
-import type { Pin, PinKey, PinKind } from '@/domain/pin-tree';
+import type { Pin, PinKey, PinKind } from '@/domain/map/pin-tree';
+import { offsetOf, type Viewport } from '@/domain/map/viewport';
 import type { Position } from '@/domain/records/fields';
-import { offsetOf, type Viewport } from '@/domain/viewport';
 import { usePinGroups } from '@/hooks/places/use-pin-groups';
 import { lightHaptic } from '@/services/haptics';
 import { canSpread } from '@/services/map/pin-groups';

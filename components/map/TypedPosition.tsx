@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Field } from '@/components/ui/Field';
+import { typedPosition } from '@/domain/places/placed';
 import type { Position } from '@/domain/records/fields';
-import { typedPosition } from '@/domain/placed';
 
 /** Places a pin without the map. The pin follows what is typed, so there is no second step to forget. */
 export function TypedPosition({ onChange }: { onChange(position: Position): void }) {

@@ -1,7 +1,7 @@
 import type { IconName } from '@/constants/icons';
 import type { Colour, Tone } from '@/constants/theme';
+import type { Viewport } from '@/domain/map/viewport';
 import type { Position } from '@/domain/records/fields';
-import type { Viewport } from '@/domain/viewport';
 import type { Aim } from '@/services/map/camera';
 
 export interface MapMarker {

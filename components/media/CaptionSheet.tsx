@@ -4,9 +4,9 @@ import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useWorkspace } from '@/context/session';
-import { edit } from '@/domain/changes';
 import { LIMITS } from '@/domain/limits';
 import { photoFields, type Photo } from '@/domain/records/places';
+import { edit } from '@/domain/sync/changes';
 import { useDraftForm } from '@/hooks/use-draft-form';
 
 const schema = photoFields.pick({ caption: true });

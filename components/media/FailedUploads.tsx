@@ -4,8 +4,8 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { useWorkspace } from '@/context/session';
-import type { Entry } from '@/domain/changes';
 import { counted } from '@/domain/format';
+import type { Entry } from '@/domain/sync/changes';
 import { useTask } from '@/hooks/use-task';
 import { RemovePhotosDialog } from './RemovePhotosDialog';
 

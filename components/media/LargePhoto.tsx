@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import type { PhotoSize } from '@/domain/photos';
+import type { PhotoSize } from '@/domain/media/photos';
 import { usePicture } from '@/hooks/media/use-picture';
 import { useOnline } from '@/hooks/use-online';
 import { usePalette } from '@/hooks/use-palette';

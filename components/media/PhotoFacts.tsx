@@ -4,7 +4,7 @@ import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { mayRemovePhoto } from '@/domain/photos';
+import { mayRemovePhoto } from '@/domain/media/photos';
 import type { Photo } from '@/domain/records/places';
 import { useUpload } from '@/hooks/media/use-upload';
 import { useAccount } from '@/hooks/use-account';

@@ -2,7 +2,7 @@ import { Linking } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useToast } from '@/context/toast';
-import { dialLink } from '@/domain/dial';
+import { dialLink } from '@/domain/inventory/dial';
 import type { InventoryItem } from '@/domain/records/shelter';
 
 /** Opens the dialler, which needs no data connection. Without a number it draws nothing. */

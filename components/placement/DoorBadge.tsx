@@ -1,5 +1,5 @@
 import { Badge } from '@/components/ui/Badge';
-import type { Intake } from '@/domain/intake';
+import type { Intake } from '@/domain/placement/intake';
 
 const SHUT = { ended: 'Past last intake', closed: 'Closed tonight', retired: 'Not taking reservations' };
 

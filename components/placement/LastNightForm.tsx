@@ -5,9 +5,9 @@ import { WhenField } from '@/components/ui/WhenField';
 import { counted } from '@/domain/format';
 import { LIMITS } from '@/domain/limits';
 import { addDays, laterOf } from '@/domain/local-time';
+import { unitOf, untilWords } from '@/domain/placement/stay-words';
 import { day } from '@/domain/records/fields';
 import type { InventoryItem, Reservation } from '@/domain/records/shelter';
-import { unitOf, untilWords } from '@/domain/stay-words';
 import { bookingNight } from '@/domain/stays';
 import { useReading } from '@/hooks/placement/use-reading';
 

@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Inline, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { describeToday } from '@/domain/hours';
-import type { Offer } from '@/domain/offers';
+import type { Offer } from '@/domain/placement/offers';
 import { useReading } from '@/hooks/placement/use-reading';
 import { useGo } from '@/hooks/use-go';
 import { CallButton } from './CallButton';

@@ -1,6 +1,6 @@
 import { STATE_LOOKS } from '@/constants/placement';
-import { describeAction } from '@/domain/action-words';
-import { describeAnswer } from '@/domain/answers';
+import { describeAction } from '@/domain/placement/action-words';
+import { describeAnswer } from '@/domain/placement/answers';
 import { shortName } from '@/domain/records/people';
 import type { Reservation } from '@/domain/records/shelter';
 import { useAnswers } from '@/hooks/placement/use-answers';

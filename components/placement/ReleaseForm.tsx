@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ChooseOne } from '@/components/ui/Choices';
+import { RELEASE_WORDS } from '@/domain/placement/stay-words';
 import { RELEASE_REASONS, type ReleaseReason } from '@/domain/records/shelter';
-import { RELEASE_WORDS } from '@/domain/stay-words';
 
 const REASONS = RELEASE_REASONS.map((value) => ({ value, label: RELEASE_WORDS[value] }));
 const WHO = [

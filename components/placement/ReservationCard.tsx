@@ -5,7 +5,7 @@ import { Inline, Stack } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { ITEM_LOOKS, STALE_LOOK, STATE_LOOKS } from '@/constants/placement';
-import { describeReservation } from '@/domain/stay-words';
+import { describeReservation } from '@/domain/placement/stay-words';
 import { isOpenState, isStale, stateNow } from '@/domain/stays';
 import { useReading } from '@/hooks/placement/use-reading';
 import { useGo } from '@/hooks/use-go';

@@ -1,8 +1,8 @@
 import { Button } from '@/components/ui/Button';
 import { ListState } from '@/components/ui/ListState';
 import { Sheet } from '@/components/ui/Sheet';
-import { byId } from '@/domain/queries';
 import { clientName } from '@/domain/records/people';
+import { byId } from '@/domain/sync/queries';
 import { useGo } from '@/hooks/use-go';
 import { useQuery } from '@/hooks/use-query';
 import { useRecord } from '@/hooks/use-records';

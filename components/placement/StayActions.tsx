@@ -3,7 +3,7 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { keptWords, previewExtension, unitOf } from '@/domain/stay-words';
+import { keptWords, previewExtension, unitOf } from '@/domain/placement/stay-words';
 import { hasLapsed } from '@/domain/stays';
 import { useReading } from '@/hooks/placement/use-reading';
 import { useReservationActions } from '@/hooks/placement/use-reservation-actions';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Inline, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { arrivalState } from '@/domain/arrival';
+import { arrivalState } from '@/domain/placement/arrival';
+import { expectedWords, type Reading } from '@/domain/placement/stay-words';
 import type { InventoryItem, Reservation } from '@/domain/records/shelter';
-import { expectedWords, type Reading } from '@/domain/stay-words';
 import { useReading } from '@/hooks/placement/use-reading';
 import { usePalette } from '@/hooks/use-palette';
 

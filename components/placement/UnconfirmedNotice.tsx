@@ -1,5 +1,5 @@
 import { Notice } from '@/components/ui/Notice';
-import { describeAction } from '@/domain/action-words';
+import { describeAction } from '@/domain/placement/action-words';
 import { useUnconfirmed, type Subject } from '@/hooks/placement/use-attempts';
 import { useRecord } from '@/hooks/use-records';
 

@@ -1,9 +1,9 @@
 import { useWindowDimensions } from 'react-native';
-import { ShortList } from '@/components/detail/ShortList';
 import { Stack } from '@/components/ui/Layout';
 import { ListState } from '@/components/ui/ListState';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Sheet } from '@/components/ui/Sheet';
+import { ShortList } from '@/components/ui/ShortList';
 import type { Position } from '@/domain/records/fields';
 import { useSiteSearch } from '@/hooks/places/use-site-search';
 import { useMirror } from '@/hooks/use-mirror';

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { ShortList } from '@/components/detail/ShortList';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { ShortList } from '@/components/ui/ShortList';
 import type { Look } from '@/constants/icons';
 import { CAMP_LOOKS } from '@/constants/map';
 import { dotted } from '@/domain/format';
-import { QUERIES } from '@/domain/queries';
 import type { Encampment } from '@/domain/records/places';
+import { QUERIES } from '@/domain/sync/queries';
 import { useCampStatus } from '@/hooks/places/use-camp-status';
 import { useFormat } from '@/hooks/use-format';
 import { useQuery } from '@/hooks/use-query';

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { ClientPickerSheet } from '@/components/clients/ClientPickerSheet';
-import { ShortList } from '@/components/detail/ShortList';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
+import { ShortList } from '@/components/ui/ShortList';
 import { Text } from '@/components/ui/Text';
 import type { Incident, IncidentLink } from '@/domain/records/places';
 import { useIncidentLinks } from '@/hooks/places/use-incident-links';

@@ -1,6 +1,6 @@
 import { Notice } from '@/components/ui/Notice';
-import { metresBetween } from '@/domain/geo';
-import { NOTABLY_FAR_METRES } from '@/domain/placed';
+import { metresBetween } from '@/domain/map/geo';
+import { NOTABLY_FAR_METRES } from '@/domain/places/placed';
 import type { Position } from '@/domain/records/fields';
 import { useFormat } from '@/hooks/use-format';
 import { usePosition } from '@/hooks/use-position';

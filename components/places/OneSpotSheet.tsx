@@ -1,8 +1,8 @@
 import { orderBy } from 'es-toolkit';
-import { ShortList } from '@/components/detail/ShortList';
 import { Sheet } from '@/components/ui/Sheet';
+import { ShortList } from '@/components/ui/ShortList';
 import { counted } from '@/domain/format';
-import type { Pin, PinKey } from '@/domain/pin-tree';
+import type { Pin, PinKey } from '@/domain/map/pin-tree';
 import { PlaceRow } from './PlaceRow';
 
 /** Records so close together that no zoom draws them apart. Incidents and camps come before the many clients. */

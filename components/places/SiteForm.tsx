@@ -1,8 +1,8 @@
 import { isEqual } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { bound } from '@/components/casework/bound';
-import { FormScreen } from '@/components/casework/FormScreen';
+import { bound } from '@/components/forms/bound';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { PositionPicker } from '@/components/map/PositionPicker';
 import { PhotoField } from '@/components/media/PhotoField';
 import { FormField } from '@/components/ui/FormField';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { useWorkspace } from '@/context/session';
-import type { Entry } from '@/domain/changes';
+import type { Entry } from '@/domain/sync/changes';
 import { useRecord } from '@/hooks/use-records';
 import { useTask } from '@/hooks/use-task';
 import { Unreachable } from '@/services/failures';

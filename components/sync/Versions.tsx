@@ -1,8 +1,8 @@
 import { pick } from 'es-toolkit';
-import type { Entry } from '@/domain/changes';
-import { byId } from '@/domain/queries';
 import type { Fields } from '@/domain/records';
-import { wordsOf } from '@/domain/unsent';
+import type { Entry } from '@/domain/sync/changes';
+import { byId } from '@/domain/sync/queries';
+import { wordsOf } from '@/domain/sync/unsent';
 import { useQuery } from '@/hooks/use-query';
 import { Excerpt } from './Excerpt';
 

@@ -1,7 +1,7 @@
 import { watchHeading, watchPosition as watchDevice } from '@/adapters/location';
 import { spot, TOWN_CENTRE } from '@/dev/sample/town';
 import { pretended } from '@/dev/streets/pretend-walk';
-import { metresBetween } from '@/domain/geo';
+import { metresBetween } from '@/domain/map/geo';
 import type { Sighting } from '@/domain/records/fields';
 import type { WatchPosition } from '@/services/location';
 

@@ -6,7 +6,7 @@ import { collection, connectFirestoreEmulator, getFirestore, onSnapshot, query, 
 import { Alert, AppState, Platform } from 'react-native';
 import { portsAt } from '@/dev/project';
 import { TRAY, type TrayPush } from '@/dev/push-tray';
-import type { PushAddress } from '@/domain/push';
+import type { PushAddress } from '@/domain/chat/push';
 import { newId } from '@/services/ids';
 import type { PushReceiver } from '@/services/push/push-service';
 

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { activityOf, creation, fieldsWritten, type Entry } from '@/domain/changes';
-import { derivationOf } from '@/domain/derive';
 import { ACTIONS, type ActionInput, type ActionName, type Parsed } from '@/domain/placement/actions';
 import { decide } from '@/domain/placement/decide';
 import { Ledger, Unread, type Search } from '@/domain/placement/ledger';
 import type { FieldsOf, Kind, OwnedKind, Records } from '@/domain/records';
 import type { User } from '@/domain/records/organisation';
-import { toRecord } from '@/domain/wire';
+import { activityOf, creation, fieldsWritten, type Entry } from '@/domain/sync/changes';
+import { derivationOf } from '@/domain/sync/derive';
+import { toRecord } from '@/domain/sync/wire';
 
 /** An environment's documents in memory, changed only by the product's own rules. Sample data and unit tests use it. */
 export class MemoryRegion {

@@ -1,7 +1,7 @@
 import { localTime } from '@/domain/local-time';
 import type { Environment } from '@/domain/records/organisation';
 import type { InventoryItem } from '@/domain/records/shelter';
-import { STARTER_TYPES } from '@/domain/starter-types';
+import { STARTER_TYPES } from '@/domain/records/starter-types';
 import { RIVER_COUNTY } from './environments';
 import { MemoryRegion } from './memory-region';
 import { addPeople } from './people';

@@ -3,7 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { PASSWORD, type Login } from '@/dev/logins';
 import type { Stored } from '@/domain/records/fields';
 import type { Environment } from '@/domain/records/organisation';
-import { toWire } from '@/domain/wire';
+import { toWire } from '@/domain/sync/wire';
 import { adminApp, databaseOf, environmentList, stamped } from '@/functions/src/platform/databases';
 
 /** A document that gives its own `updatedAt` keeps it, so that data can look its age. */

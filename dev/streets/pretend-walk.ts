@@ -2,7 +2,7 @@ import { computeDestinationPoint } from 'geolib';
 import { DevSettings, Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { Course } from '@/domain/directions/course';
-import { bearingTo, between } from '@/domain/geo';
+import { bearingTo, between } from '@/domain/map/geo';
 import type { Position } from '@/domain/records/fields';
 
 const STRIDES_A_SECOND = 2;

@@ -1,5 +1,5 @@
 import { minBy, sumBy, windowed } from 'es-toolkit';
-import { between, closestShare, metresBetween } from '@/domain/geo';
+import { between, closestShare, metresBetween } from '@/domain/map/geo';
 import type { Position, Sighting } from '@/domain/records/fields';
 import type { Route, Step } from './route';
 

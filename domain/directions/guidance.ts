@@ -1,4 +1,4 @@
-import { bearingTo, compassPoint, metresBetween } from '@/domain/geo';
+import { bearingTo, compassPoint, metresBetween } from '@/domain/map/geo';
 import type { Position } from '@/domain/records/fields';
 import { CLOSE, OFF_ROAD_PACE, OFF_ROUTE, secondsLeft, type Course, type Progress } from './course';
 import { crowFlight, type Turn } from './route';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { bearingTo, metresBetween } from '@/domain/geo';
+import { bearingTo, metresBetween } from '@/domain/map/geo';
 import { position, type Position } from '@/domain/records/fields';
 
 export const trip = z.object({ from: position, to: position, mode: z.enum(['walk', 'drive'], 'Choose walk or drive') });

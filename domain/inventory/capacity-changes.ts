@@ -1,11 +1,11 @@
 import { sortBy } from 'es-toolkit';
-import { availability, capacityOn, freeOn, pastOccupancy, staysOn, type Stock } from '@/domain/capacity';
 import { counted, numeral, type Format } from '@/domain/format';
 import { WEEKDAYS } from '@/domain/hours';
 import { LIMITS } from '@/domain/limits';
 import { daysBetween, weekdayOf } from '@/domain/local-time';
+import { unitOf } from '@/domain/placement/stay-words';
 import { capacityChange, type CapacityChange, type InventoryItem } from '@/domain/records/shelter';
-import { unitOf } from '@/domain/stay-words';
+import { availability, capacityOn, freeOn, pastOccupancy, staysOn, type Stock } from './capacity';
 
 /** Those that have not lapsed, soonest first. */
 export const standingChanges = ({ capacityChanges }: Stock, tonight: string) =>

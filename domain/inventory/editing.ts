@@ -1,8 +1,8 @@
 import { isEqual, partition, pick } from 'es-toolkit';
 import { z } from 'zod';
-import { dialLink } from '@/domain/dial';
 import { DEFAULTS } from '@/domain/records/defaults';
 import { DEFAULT_CHECK_OUT, inventoryFields, type InventoryFields } from '@/domain/records/shelter';
+import { dialLink } from './dial';
 import { FIELD_LABELS, type FieldName } from './facts';
 
 export const FIELD_NAMES = Object.keys(FIELD_LABELS) as FieldName[];

@@ -1,11 +1,11 @@
 import { sumBy } from 'es-toolkit';
-import { availability, type Availability } from '@/domain/capacity';
 import { numeral } from '@/domain/format';
 import { isOpen } from '@/domain/hours';
 import { localTime } from '@/domain/local-time';
 import { perObject } from '@/domain/per-object';
 import type { InventoryItem } from '@/domain/records/shelter';
 import { fold, soughtWords } from '@/domain/search-text';
+import { availability, type Availability } from './capacity';
 
 export interface Filters {
   openNow: boolean;

@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import { arrivalState, type ArrivalState } from '@/domain/arrival';
+import { arrivalState, type ArrivalState } from '@/domain/placement/arrival';
 import type { InventoryItem, Reservation } from '@/domain/records/shelter';
 import { fold } from '@/domain/search-text';
 import { stateNow } from '@/domain/stays';

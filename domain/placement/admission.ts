@@ -1,8 +1,8 @@
 import { uniq } from 'es-toolkit';
-import { availability, firstFullNight } from '@/domain/capacity';
+import { availability, firstFullNight } from '@/domain/inventory/capacity';
 import type { InventoryItem, Reservation } from '@/domain/records/shelter';
 import { isOpenState } from '@/domain/stays';
-import { toRecord } from '@/domain/wire';
+import { toRecord } from '@/domain/sync/wire';
 import { NO_SPACE, type Parsed } from './actions';
 import { close, isLapsed, itemOf, post, refuse, tonightAt } from './bookkeeping';
 import type { Ledger } from './ledger';

@@ -1,5 +1,5 @@
 import { omitBy } from 'es-toolkit';
-import { pastOccupancy } from '@/domain/capacity';
+import { pastOccupancy } from '@/domain/inventory/capacity';
 import type { InventoryItem, Reservation } from '@/domain/records/shelter';
 import { Refusal } from '@/domain/refusal';
 import { bookingNight, hasLapsed, isOpenState } from '@/domain/stays';

@@ -2,7 +2,7 @@ import { countBy, isEqual, isUndefined, omitBy, partition } from 'es-toolkit';
 import { LIMITS } from '@/domain/limits';
 import type { InventoryFields, InventoryItem } from '@/domain/records/shelter';
 import { hasLapsed } from '@/domain/stays';
-import { toRecord } from '@/domain/wire';
+import { toRecord } from '@/domain/sync/wire';
 import { changeItem, close, isLapsed, itemOf, refuse, tonightAt } from './bookkeeping';
 import type { Ledger } from './ledger';
 import type { Rules } from './reservation-rules';

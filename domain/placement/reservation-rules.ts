@@ -1,4 +1,4 @@
-import { planExtension } from '@/domain/capacity';
+import { planExtension } from '@/domain/inventory/capacity';
 import { LIMITS } from '@/domain/limits';
 import { daysBetween, laterOf } from '@/domain/local-time';
 import type { Reservation } from '@/domain/records/shelter';

@@ -1,8 +1,8 @@
 import { isEqual, pickBy } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
-import { CONTRIBUTION_KINDS, derivationOf } from '@/domain/derive';
 import type { Fields, Kind } from '@/domain/records';
-import { readRecord } from '@/domain/wire';
+import { CONTRIBUTION_KINDS, derivationOf } from '@/domain/sync/derive';
+import { readRecord } from '@/domain/sync/wire';
 import { stamped } from './platform/databases';
 import { onWritten } from './platform/triggers';
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useWorkspace } from '@/context/session';
 import { useToast } from '@/context/toast';
-import type { Entry } from '@/domain/changes';
+import type { Entry } from '@/domain/sync/changes';
 import { useGo } from '@/hooks/use-go';
 
 const conflictsIn = (entries: Entry[]) => entries.filter(({ state }) => state === 'conflict').length;

@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useWorkspace } from '@/context/session';
-import { QUERIES } from '@/domain/queries';
+import { QUERIES } from '@/domain/sync/queries';
 import { useQuery } from '@/hooks/use-query';
 import { useTask } from '@/hooks/use-task';
 import { followChat, muteChat } from '@/services/chat/chat';

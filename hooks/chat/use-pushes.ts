@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 import { useContext, useEffect, useEffectEvent } from 'react';
 import { push } from '@/adapters/push';
 import { useWorkspace } from '@/context/session';
-import { clientOfChannel, REQUESTS_CHANNEL, type PushAddress } from '@/domain/push';
+import { clientOfChannel, REQUESTS_CHANNEL, type PushAddress } from '@/domain/chat/push';
 import { subjectOfChannel } from '@/domain/records/chat';
 import { useGo } from '@/hooks/use-go';
 import { keepRegistered } from '@/services/push/registration';

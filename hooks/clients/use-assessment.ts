@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { Routes } from '@/constants/routes';
 import { useWorkspace } from '@/context/session';
-import { ownDraft } from '@/domain/assessments';
-import { QUERIES } from '@/domain/queries';
+import { ownDraft } from '@/domain/clients/assessments';
+import { QUERIES } from '@/domain/sync/queries';
 import { useQuery } from '@/hooks/use-query';
 import { useRecord } from '@/hooks/use-records';
 import type { Paper } from '@/services/casework/sitting';

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
-import { PAGE_SIZE, QUERIES } from '@/domain/queries';
-import { serviceUse } from '@/domain/service-use';
+import { serviceUse } from '@/domain/clients/service-use';
+import { PAGE_SIZE, QUERIES } from '@/domain/sync/queries';
 import { useFormat } from '@/hooks/use-format';
 import { useQuery } from '@/hooks/use-query';
 

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import { useWorkspace } from '@/context/session';
 import { useToast } from '@/context/toast';
-import { progressOf } from '@/domain/assessments';
+import { progressOf } from '@/domain/clients/assessments';
 import { useGo } from '@/hooks/use-go';
 import { useRecord } from '@/hooks/use-records';
 import { useTask } from '@/hooks/use-task';

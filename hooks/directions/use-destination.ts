@@ -1,8 +1,8 @@
 import { KIND_LOOKS } from '@/constants/icons';
 import type { Position } from '@/domain/records/fields';
 import type { Subject } from '@/domain/records/organisation';
-import { useRecordName } from '@/hooks/chat/use-record-name';
 import { useFormat } from '@/hooks/use-format';
+import { useRecordName } from '@/hooks/use-record-name';
 import { useRecord } from '@/hooks/use-records';
 
 export interface Destination extends Subject {

@@ -4,7 +4,7 @@ import { createRouter } from '@/adapters/router';
 import { useWorkspace } from '@/context/session';
 import { guideStraight } from '@/domain/directions/guidance';
 import type { TravelMode } from '@/domain/directions/route';
-import { metresBetween } from '@/domain/geo';
+import { metresBetween } from '@/domain/map/geo';
 import type { Position } from '@/domain/records/fields';
 import { usePosition } from '@/hooks/use-position';
 import { createJourney } from '@/services/directions/journey';

@@ -6,10 +6,10 @@ import { changedFields, compareEdits, draftOf, itemForm } from '@/domain/invento
 import { describeField, type FieldName } from '@/domain/inventory/facts';
 import type { InventoryFields, InventoryItem } from '@/domain/records/shelter';
 import { Refusal } from '@/domain/refusal';
-import { useIsShowing } from '@/hooks/placement/use-is-showing';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useFormat } from '@/hooks/use-format';
 import { useGo } from '@/hooks/use-go';
+import { useIsShowing } from '@/hooks/use-is-showing';
 import { newId } from '@/services/ids';
 import { newerCopy } from '@/services/inventory/newer-copy';
 import { performAction } from '@/services/placement/perform';

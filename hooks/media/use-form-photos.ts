@@ -3,7 +3,7 @@ import { uniqBy } from 'es-toolkit';
 import { useContext, useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { useWorkspace } from '@/context/session';
-import type { StagedPhoto } from '@/domain/staged-photos';
+import type { StagedPhoto } from '@/domain/media/staged-photos';
 import { arrivalsOf, collectPhotos } from '@/services/media/intake';
 import { unstage } from '@/services/media/staging';
 import { usePhotoPicker } from './use-photo-picker';

@@ -1,6 +1,6 @@
 import { orderBy } from 'es-toolkit';
 import { useState } from 'react';
-import { QUERIES } from '@/domain/queries';
+import { QUERIES } from '@/domain/sync/queries';
 import { useQuery } from '@/hooks/use-query';
 
 /** A record's photos, newest first, and the one in view. If that one is removed, the next takes its place. */

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { backoff } from '@/constants/timings';
 import { useWorkspace } from '@/context/session';
-import type { PhotoSize } from '@/domain/photos';
+import type { PhotoSize } from '@/domain/media/photos';
 import { picturesOf } from '@/services/media/pictures';
 
 const RETRIES = 3;

@@ -3,10 +3,10 @@ import { useWorkspace } from '@/context/session';
 import { useToast } from '@/context/toast';
 import type { ActionInput, ActionName } from '@/domain/placement/actions';
 import { Refusal } from '@/domain/refusal';
+import { useIsShowing } from '@/hooks/use-is-showing';
 import { useOnline } from '@/hooks/use-online';
 import { explain } from '@/services/failures';
 import { performAction } from '@/services/placement/perform';
-import { useIsShowing } from './use-is-showing';
 
 const asRefusal = (error: unknown) => (error instanceof Refusal ? error : new Refusal('unexpected', explain(error)));
 

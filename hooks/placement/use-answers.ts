@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { useWorkspace } from '@/context/session';
-import { unseenAnswers } from '@/domain/answers';
+import { unseenAnswers } from '@/domain/placement/answers';
 import { useNow } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
 import { toldOf } from '@/services/placement/told';

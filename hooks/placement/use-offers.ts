@@ -1,6 +1,6 @@
 import { countBy, round } from 'es-toolkit';
 import { useMemo } from 'react';
-import { rankOffers } from '@/domain/offers';
+import { rankOffers } from '@/domain/placement/offers';
 import type { Position } from '@/domain/records/fields';
 import type { Client } from '@/domain/records/people';
 import { useNow } from '@/hooks/use-now';

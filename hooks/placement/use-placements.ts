@@ -1,5 +1,5 @@
-import { QUERIES } from '@/domain/queries';
 import { isOpenState, stateNow } from '@/domain/stays';
+import { QUERIES } from '@/domain/sync/queries';
 import { useNow } from '@/hooks/use-now';
 import { useQuery } from '@/hooks/use-query';
 import { useRecord } from '@/hooks/use-records';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useToast } from '@/context/toast';
-import { partyName } from '@/domain/action-words';
-import type { Offer } from '@/domain/offers';
+import { partyName } from '@/domain/placement/action-words';
+import type { Offer } from '@/domain/placement/offers';
+import { untilWords } from '@/domain/placement/stay-words';
 import type { Client } from '@/domain/records/people';
 import type { Reservation } from '@/domain/records/shelter';
-import { untilWords } from '@/domain/stay-words';
 import { useAccount } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 import { useGo } from '@/hooks/use-go';

@@ -1,4 +1,4 @@
-import type { Reading } from '@/domain/stay-words';
+import type { Reading } from '@/domain/placement/stay-words';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 

@@ -1,9 +1,9 @@
 import { upperFirst } from 'es-toolkit';
 import { useToast, type Toast } from '@/context/toast';
-import { partyName } from '@/domain/action-words';
+import { partyName } from '@/domain/placement/action-words';
 import type { ActionResult } from '@/domain/placement/actions';
+import { unitOf, untilWords } from '@/domain/placement/stay-words';
 import type { InventoryItem, ReleaseReason, Reservation } from '@/domain/records/shelter';
-import { unitOf, untilWords } from '@/domain/stay-words';
 import { useFormat } from '@/hooks/use-format';
 import { successHaptic } from '@/services/haptics';
 import { useAction } from './use-action';

@@ -1,7 +1,7 @@
 import { useWorkspace } from '@/context/session';
 import { useToast } from '@/context/toast';
-import { creation } from '@/domain/changes';
 import type { Encampment } from '@/domain/records/places';
+import { creation } from '@/domain/sync/changes';
 import { useTask } from '@/hooks/use-task';
 import { newId } from '@/services/ids';
 

@@ -1,7 +1,7 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { TabRoutes } from '@/constants/routes';
-import { PIN_KINDS, type PinKey } from '@/domain/pin-tree';
+import { PIN_KINDS, type PinKey } from '@/domain/map/pin-tree';
 import { usePlace } from './use-place';
 
 /** The chosen pin lives in the tab's params, so a tap and another screen choose it in the same way. */

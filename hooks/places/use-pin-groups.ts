@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import { useSyncExternalStore } from 'react';
 import { useWorkspace } from '@/context/session';
-import type { PinKind } from '@/domain/pin-tree';
-import type { Viewport } from '@/domain/viewport';
+import type { PinKind } from '@/domain/map/pin-tree';
+import type { Viewport } from '@/domain/map/viewport';
 import { pinIndexOf } from '@/services/map/pin-index';
 
 const ignore = () => noop;

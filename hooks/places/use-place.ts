@@ -1,4 +1,4 @@
-import type { PinKind } from '@/domain/pin-tree';
+import type { PinKind } from '@/domain/map/pin-tree';
 import { useRecord, useRecords } from '@/hooks/use-records';
 import { placeOf } from '@/services/map/place';
 

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { sightingOf } from '@/domain/placed';
+import { sightingOf } from '@/domain/places/placed';
 import type { Sighting } from '@/domain/records/fields';
 
 /** Gives an empty position the phone's own, then any sharper fix, until the user moves the pin. */

@@ -1,10 +1,10 @@
-import { useWorkspace } from '@/context/session';
-import type { Change } from '@/domain/changes';
-import { sightingOf } from '@/domain/placed';
-import type { FieldsOf, Records } from '@/domain/records';
-import { SITE_FORMS, type SiteKind } from '@/domain/site-forms';
-import { photoChanges } from '@/domain/staged-photos';
 import { SCREEN_OF } from '@/constants/routes';
+import { useWorkspace } from '@/context/session';
+import { photoChanges } from '@/domain/media/staged-photos';
+import { SITE_FORMS, type SiteKind } from '@/domain/places/forms';
+import { sightingOf } from '@/domain/places/placed';
+import type { FieldsOf, Records } from '@/domain/records';
+import type { Change } from '@/domain/sync/changes';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useGo } from '@/hooks/use-go';
 import { newId } from '@/services/ids';

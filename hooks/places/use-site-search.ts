@@ -1,6 +1,6 @@
 import { useDeferredValue, useState } from 'react';
+import { nearestFirst, sitesMatching, type Site } from '@/domain/places/search';
 import type { Position } from '@/domain/records/fields';
-import { nearestFirst, sitesMatching, type Site } from '@/domain/site-search';
 import { useRecords } from '@/hooks/use-records';
 
 export function useSiteSearch(sites: readonly Site[], near: Position | null) {

@@ -1,6 +1,6 @@
 import { doc, getDoc } from 'firebase/firestore/lite';
 import type { Environment, User } from '@/domain/records/organisation';
-import { fromWire } from '@/domain/wire';
+import { fromWire } from '@/domain/sync/wire';
 import type { Backend } from '@/services/backend';
 import { codeOf } from '@/services/failures';
 

@@ -4,7 +4,7 @@ import { TIMINGS } from '@/constants/timings';
 import { WORDING } from '@/constants/wording';
 import type { Environment } from '@/domain/records/organisation';
 import { Refusal } from '@/domain/refusal';
-import { fromWire } from '@/domain/wire';
+import { fromWire } from '@/domain/sync/wire';
 import type { Backend } from '@/services/backend';
 import { codeOf, orGiveUp } from '@/services/failures';
 import { readMembership, type Account } from './membership';

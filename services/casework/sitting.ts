@@ -1,9 +1,9 @@
 import { noop, once, pick } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { answersIn, entryFor, readAnswer, type Answers } from '@/domain/assessments';
-import { creation, edit } from '@/domain/changes';
+import { answersIn, entryFor, readAnswer, type Answers } from '@/domain/clients/assessments';
 import { inOrder } from '@/domain/in-order';
 import type { Assessment } from '@/domain/records/people';
+import { creation, edit } from '@/domain/sync/changes';
 import type { Workspace } from '@/services/workspace';
 
 /** An assessment that is being filled in, whether or not it is on record yet. */

@@ -1,5 +1,5 @@
-import { parseOrRefuse } from '@/domain/changes';
 import { followId, messageFields, type ChatFollow } from '@/domain/records/chat';
+import { parseOrRefuse } from '@/domain/sync/changes';
 import { newId } from '@/services/ids';
 import type { Workspace } from '@/services/workspace';
 

@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import coerce from 'semver/functions/coerce';
-import { MOST_CRASHES, traceOf, type CrashReport } from '@/domain/crashes';
 import { inOrder } from '@/domain/in-order';
+import { MOST_CRASHES, traceOf, type CrashReport } from '@/domain/launch/crashes';
 import { Refusal } from '@/domain/refusal';
 import type { Session } from '@/services/account/session';
 

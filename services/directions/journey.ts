@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { hasArrived, hasStrayed, layCourse, locate, type Course } from '@/domain/directions/course';
 import { ARRIVED, guideAlong, guideStraight, type Guidance } from '@/domain/directions/guidance';
 import type { NoRoute, Trip } from '@/domain/directions/route';
-import { metresBetween } from '@/domain/geo';
+import { metresBetween } from '@/domain/map/geo';
 import type { Position, Sighting } from '@/domain/records/fields';
 import type { Router } from './router';
 

@@ -1,6 +1,6 @@
 import { MAP, ZOOM } from '@/constants/map';
+import { cameraFitting, cameraRevealing, offsetOf, type Camera, type Viewport } from '@/domain/map/viewport';
 import type { Position } from '@/domain/records/fields';
-import { cameraFitting, cameraRevealing, offsetOf, type Camera, type Viewport } from '@/domain/viewport';
 
 /** Where the camera should go from where it is. A map works this out when it is ready, and knows its size. */
 export type Aim = (from: Viewport) => Camera;

@@ -1,8 +1,8 @@
 import Supercluster from 'supercluster';
 import { MAP, ZOOM } from '@/constants/map';
-import type { Patch, Pin, PinTree } from '@/domain/pin-tree';
+import type { Patch, Pin, PinTree } from '@/domain/map/pin-tree';
+import { boundsOf, cameraFitting, type Viewport } from '@/domain/map/viewport';
 import type { Position } from '@/domain/records/fields';
-import { boundsOf, cameraFitting, type Viewport } from '@/domain/viewport';
 
 /** What one marker stands for. */
 export interface PinGroup extends Position {

@@ -1,8 +1,8 @@
 import { isEqual } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { PIN_KINDS, PinTree, type Pin, type PinKind } from '@/domain/pin-tree';
+import { PIN_KINDS, PinTree, type Pin, type PinKind } from '@/domain/map/pin-tree';
+import type { Viewport } from '@/domain/map/viewport';
 import type { Position } from '@/domain/records/fields';
-import type { Viewport } from '@/domain/viewport';
 import { perWorkspace } from '@/services/per-workspace';
 import type { Store } from '@/services/sync/store';
 import { groupsIn, type PinGroup } from './pin-groups';

@@ -1,11 +1,11 @@
+import { KIND_LOOKS } from '@/constants/icons';
+import { CAMP_LOOKS } from '@/constants/map';
 import type { Tone } from '@/constants/theme';
-import type { PinKey } from '@/domain/pin-tree';
+import type { PinKey } from '@/domain/map/pin-tree';
 import type { Position } from '@/domain/records/fields';
 import type { IncidentType } from '@/domain/records/organisation';
 import { clientName, type Client } from '@/domain/records/people';
 import type { Encampment, Incident } from '@/domain/records/places';
-import { KIND_LOOKS } from '@/constants/icons';
-import { CAMP_LOOKS } from '@/constants/map';
 import type { Local } from '@/services/sync/table';
 
 export type Mapped = Local<Client | Encampment | Incident>;

@@ -1,5 +1,5 @@
 import { difference, noop } from 'es-toolkit';
-import type { Entry } from '@/domain/changes';
+import type { Entry } from '@/domain/sync/changes';
 import { perWorkspace } from '@/services/per-workspace';
 import { isNewPhoto } from './photo-courier';
 import { picturesOf } from './pictures';

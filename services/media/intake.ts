@@ -1,8 +1,8 @@
 import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { inOrder } from '@/domain/in-order';
-import type { PhotoParent } from '@/domain/photos';
-import { photoChanges, type StagedPhoto } from '@/domain/staged-photos';
+import type { PhotoParent } from '@/domain/media/photos';
+import { photoChanges, type StagedPhoto } from '@/domain/media/staged-photos';
 import { newId } from '@/services/ids';
 import { perWorkspace } from '@/services/per-workspace';
 import type { Workspace } from '@/services/workspace';

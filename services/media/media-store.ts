@@ -1,4 +1,4 @@
-import type { PhotoSize } from '@/domain/photos';
+import type { PhotoSize } from '@/domain/media/photos';
 
 export interface UploadOptions {
   signal?: AbortSignal;

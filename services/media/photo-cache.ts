@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 import { inOrder } from '@/domain/in-order';
-import { PHOTO_SIZES, type PhotoSize } from '@/domain/photos';
+import { PHOTO_SIZES, type PhotoSize } from '@/domain/media/photos';
 import { perWorkspace } from '@/services/per-workspace';
 import { withinBudget } from './budget';
 

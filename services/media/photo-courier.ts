@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { mediaStoreOf } from '@/adapters/media-store';
-import type { Entry } from '@/domain/changes';
 import { Refusal } from '@/domain/refusal';
+import type { Entry } from '@/domain/sync/changes';
 import { perWorkspace } from '@/services/per-workspace';
 import type { Courier } from '@/services/sync/courier';
 import { recordCourier } from '@/services/sync/record-courier';

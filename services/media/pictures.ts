@@ -1,7 +1,7 @@
 import { fromByteArray } from 'base64-js';
 import { mediaStoreOf } from '@/adapters/media-store';
 import { MINUTE } from '@/domain/local-time';
-import { PHOTO_SIZES, type PhotoSize } from '@/domain/photos';
+import { PHOTO_SIZES, type PhotoSize } from '@/domain/media/photos';
 import { orGiveUp, Unreachable } from '@/services/failures';
 import { perWorkspace } from '@/services/per-workspace';
 import { withinBudget } from './budget';

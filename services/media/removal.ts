@@ -1,5 +1,5 @@
 import { mediaStoreOf } from '@/adapters/media-store';
-import { edit } from '@/domain/changes';
+import { edit } from '@/domain/sync/changes';
 import { detachPhoto } from '@/services/hazards/detach-photo';
 import type { Workspace } from '@/services/workspace';
 import { isNewPhoto, uploadOf } from './photo-courier';

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext, type ImageRef } from 'expo-image-manipulator';
-import { fitWithin, RENDITIONS, type PhotoSize } from '@/domain/photos';
+import { fitWithin, RENDITIONS, type PhotoSize } from '@/domain/media/photos';
 
 // A decoded 12-megapixel photo takes 48 MB that the garbage collector cannot see, so each is released by hand.
 const render = (context: ImageManipulatorContext) => context.renderAsync().finally(() => context.release());

@@ -1,4 +1,4 @@
-import { fitWithin, RENDITIONS, type PhotoSize } from '@/domain/photos';
+import { fitWithin, RENDITIONS, type PhotoSize } from '@/domain/media/photos';
 
 export const deleteTemporary = async (uri: string) => URL.revokeObjectURL(uri);
 

@@ -1,7 +1,7 @@
 import { WORDING } from '@/constants/wording';
-import { PHOTO_SIZES, requirePhotoSize, type PhotoSize } from '@/domain/photos';
+import { PHOTO_SIZES, requirePhotoSize, type PhotoSize } from '@/domain/media/photos';
+import type { StagedPhoto } from '@/domain/media/staged-photos';
 import { Refusal } from '@/domain/refusal';
-import type { StagedPhoto } from '@/domain/staged-photos';
 import { newId } from '@/services/ids';
 import { perWorkspace } from '@/services/per-workspace';
 import type { Workspace } from '@/services/workspace';

@@ -1,6 +1,6 @@
 import type { ActionName, ActionResult } from '@/domain/placement/actions';
 import type { ReleaseReason, Reservation } from '@/domain/records/shelter';
-import { toRecord } from '@/domain/wire';
+import { toRecord } from '@/domain/sync/wire';
 import type { Workspace } from '@/services/workspace';
 
 /** The fields that reservation actions take. */

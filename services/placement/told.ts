@@ -1,6 +1,6 @@
 import { noop, pickBy } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { ANSWER_LIFETIME, type Told } from '@/domain/answers';
+import { ANSWER_LIFETIME, type Told } from '@/domain/placement/answers';
 import { perWorkspace } from '@/services/per-workspace';
 
 const KEY = 'answers-told';

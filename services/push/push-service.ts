@@ -1,4 +1,4 @@
-import type { PushAddress, PushMessage, Recipient } from '@/domain/push';
+import type { PushAddress, PushMessage, Recipient } from '@/domain/chat/push';
 
 export interface PushService {
   /** This phone's token, or null without permission. It asks for permission at most once a launch. */

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import { likelyMatches, type Identity } from '@/domain/likely-matches';
-import { Latest, NameIndex, seenAt } from '@/domain/name-index';
+import { likelyMatches, type Identity } from '@/domain/clients/likely-matches';
+import { Latest, NameIndex, seenAt } from '@/domain/clients/name-index';
 import type { Client } from '@/domain/records/people';
 import { fold } from '@/domain/search-text';
 import { perWorkspace } from '@/services/per-workspace';

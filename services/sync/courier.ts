@@ -1,4 +1,4 @@
-import type { Entry } from '@/domain/changes';
+import type { Entry } from '@/domain/sync/changes';
 import type { Workspace } from '@/services/workspace';
 
 /** Carries one kind of entry to the server. */

@@ -1,9 +1,9 @@
 import { delay, noop } from 'es-toolkit';
 import { backoff } from '@/constants/timings';
-import type { Entry } from '@/domain/changes';
 import type { Kind } from '@/domain/records';
-import { referencesOf } from '@/domain/references';
 import { Refusal } from '@/domain/refusal';
+import type { Entry } from '@/domain/sync/changes';
+import { referencesOf } from '@/domain/sync/references';
 import { followCourier, messageCourier } from '@/services/chat/couriers';
 import { photoCourier } from '@/services/media/photo-courier';
 import type { Workspace } from '@/services/workspace';

@@ -1,5 +1,5 @@
-import type { Entry } from '@/domain/changes';
-import { dependantsOf } from '@/domain/unsent';
+import type { Entry } from '@/domain/sync/changes';
+import { dependantsOf } from '@/domain/sync/unsent';
 import { detachPhoto } from '@/services/hazards/detach-photo';
 import type { Outbox } from './outbox';
 

@@ -1,6 +1,6 @@
 import { doc, getDoc } from 'firebase/firestore/lite';
 import type { Stored } from '@/domain/records/fields';
-import { readRecord } from '@/domain/wire';
+import { readRecord } from '@/domain/sync/wire';
 import type { SyncParts } from './mirror';
 import { tableOf } from './store';
 

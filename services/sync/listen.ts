@@ -2,7 +2,7 @@ import { onSnapshot, type Query, type QuerySnapshot } from 'firebase/firestore';
 import { backoff } from '@/constants/timings';
 import type { Kind } from '@/domain/records';
 import type { Stored } from '@/domain/records/fields';
-import { readRecord } from '@/domain/wire';
+import { readRecord } from '@/domain/sync/wire';
 
 export type Freshness = 'loading' | 'live' | 'failed';
 

@@ -3,7 +3,7 @@ import * as lite from 'firebase/firestore/lite';
 import { createStore } from 'zustand/vanilla';
 import { backoff, TIMINGS } from '@/constants/timings';
 import { MINUTE } from '@/domain/local-time';
-import { readRecord } from '@/domain/wire';
+import { readRecord } from '@/domain/sync/wire';
 import type { Connection } from '@/services/connection';
 import type { Server } from '@/services/server';
 import { listen, type Freshness } from './listen';

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import { WORDING } from '@/constants/wording';
-import type { Change, Entry } from '@/domain/changes';
 import { inOrder } from '@/domain/in-order';
 import type { Owned } from '@/domain/records/fields';
 import { Refusal } from '@/domain/refusal';
+import type { Change, Entry } from '@/domain/sync/changes';
 import { newId } from '@/services/ids';
 import type { Vault } from '@/storage/device-storage';
 import type { Overlay } from './overlay';

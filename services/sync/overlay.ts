@@ -1,9 +1,9 @@
 import { TIMINGS } from '@/constants/timings';
-import { activityOf, fieldsWritten, isOwned, type Author, type Entry } from '@/domain/changes';
-import { derivationOf, type Derivation } from '@/domain/derive';
 import type { Kind, RecordKey, Records } from '@/domain/records';
 import type { Owned, Stored } from '@/domain/records/fields';
-import { toRecord } from '@/domain/wire';
+import { activityOf, fieldsWritten, isOwned, type Author, type Entry } from '@/domain/sync/changes';
+import { derivationOf, type Derivation } from '@/domain/sync/derive';
+import { toRecord } from '@/domain/sync/wire';
 import { GUESSED } from './guesses';
 import type { Replica } from './replica';
 import { tableOf, type Store } from './store';

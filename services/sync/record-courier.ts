@@ -1,10 +1,10 @@
 import { mapValues } from 'es-toolkit';
 import { doc, getDoc, serverTimestamp, writeBatch } from 'firebase/firestore/lite';
-import { activityOf, fieldsWritten, type Entry } from '@/domain/changes';
 import type { Owned } from '@/domain/records/fields';
-import { referencesOf } from '@/domain/references';
 import { Refusal } from '@/domain/refusal';
-import { isTime, readRecord, toWire } from '@/domain/wire';
+import { activityOf, fieldsWritten, type Entry } from '@/domain/sync/changes';
+import { referencesOf } from '@/domain/sync/references';
+import { isTime, readRecord, toWire } from '@/domain/sync/wire';
 import { codeOf } from '@/services/failures';
 import type { Workspace } from '@/services/workspace';
 import type { Courier } from './courier';

@@ -1,11 +1,11 @@
 import { isEqual, noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { TIMINGS } from '@/constants/timings';
-import { isOwned } from '@/domain/changes';
 import { inOrder } from '@/domain/in-order';
 import type { Fields, Kind, RecordKey } from '@/domain/records';
 import type { Owned, Stored } from '@/domain/records/fields';
-import { referencesOf } from '@/domain/references';
+import { isOwned } from '@/domain/sync/changes';
+import { referencesOf } from '@/domain/sync/references';
 import { readJson, writeJson, type Files } from '@/storage/device-storage';
 import { Shards } from '@/storage/shards';
 import { CACHED, MIRRORED, tableOf, type MirroredKind, type Store } from './store';

@@ -1,7 +1,7 @@
 import { collection, documentId, limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
 import { createStore } from 'zustand/vanilla';
-import { answer, PAGE_SIZE, type Query } from '@/domain/queries';
 import type { Fields } from '@/domain/records';
+import { answer, PAGE_SIZE, type Query } from '@/domain/sync/queries';
 import { listen, type Freshness } from './listen';
 import type { SyncParts } from './mirror';
 import { tableOf } from './store';

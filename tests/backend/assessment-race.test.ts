@@ -1,4 +1,4 @@
-import { QUERIES } from '@/domain/queries';
+import { QUERIES } from '@/domain/sync/queries';
 import { openSitting } from '@/services/casework/sitting';
 import { closePhones, openPhone, until } from '@/tests/support/phone';
 import { addClient } from '@/tests/support/records';

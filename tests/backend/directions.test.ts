@@ -4,7 +4,7 @@ import { createRouter } from '@/adapters/router';
 import { login, LOGINS } from '@/dev/logins';
 import { storeLogin } from '@/dev/sample/store';
 import { spot } from '@/dev/sample/town';
-import { traceOf } from '@/domain/crashes';
+import { traceOf } from '@/domain/launch/crashes';
 import { reportCrashes } from '@/functions/src/crashes';
 import { createCrashReporter } from '@/services/crashes/reporter';
 import { closePhones, openPhone, until } from '@/tests/support/phone';

@@ -1,6 +1,6 @@
 import { updateCurrentUser } from 'firebase/auth';
-import { creation } from '@/domain/changes';
 import { DAY } from '@/domain/local-time';
+import { creation } from '@/domain/sync/changes';
 import { closePhones, openPhone, until } from '@/tests/support/phone';
 import { addClient } from '@/tests/support/records';
 import { freshRegion, stored, TEAM, unlistRegion } from '@/tests/support/region';

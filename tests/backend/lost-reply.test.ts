@@ -1,8 +1,8 @@
 import { disableNetwork } from 'firebase/firestore';
 import { setServerClock } from '@/dev/adapters/server-clock';
-import { creation } from '@/domain/changes';
 import { HOUR } from '@/domain/local-time';
 import { Refusal } from '@/domain/refusal';
+import { creation } from '@/domain/sync/changes';
 import { attemptsOf } from '@/services/placement/attempts';
 import { performAction } from '@/services/placement/perform';
 import { closePhones, openPhone, until } from '@/tests/support/phone';

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { setServerClock } from '@/dev/adapters/server-clock';
 import { DAY, HOUR } from '@/domain/local-time';
-import { CHUNK_BYTES, PHOTO_SIZES } from '@/domain/photos';
+import { CHUNK_BYTES, PHOTO_SIZES } from '@/domain/media/photos';
 import { renditionsOf } from '@/functions/src/media/renditions';
 import { sweepMedia } from '@/functions/src/media/sweep';
 import { httpAs } from '@/tests/support/media-function';

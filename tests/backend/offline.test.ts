@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
 import { disableNetwork } from 'firebase/firestore';
 import { WORDING } from '@/constants/wording';
-import { creation, edit } from '@/domain/changes';
 import { HOUR } from '@/domain/local-time';
 import { channelOf } from '@/domain/records/chat';
+import { creation, edit } from '@/domain/sync/changes';
 import { closePhones, openPhone, until } from '@/tests/support/phone';
 import { addClient, clientNamed, HERE } from '@/tests/support/records';
 import { allStored, db, freshRegion, stored, TEAM, unlistRegion } from '@/tests/support/region';

@@ -1,7 +1,7 @@
-import { creation, edit } from '@/domain/changes';
-import { hazardChanges } from '@/domain/hazard-form';
-import { QUERIES } from '@/domain/queries';
-import { photoChanges } from '@/domain/staged-photos';
+import { hazardChanges } from '@/domain/hazards/form';
+import { photoChanges } from '@/domain/media/staged-photos';
+import { creation, edit } from '@/domain/sync/changes';
+import { QUERIES } from '@/domain/sync/queries';
 import { readMedia } from '@/functions/src/media/store';
 import { keepPhotosTidy } from '@/services/media/housekeeping';
 import { uploadOf } from '@/services/media/photo-courier';

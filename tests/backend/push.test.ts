@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { pushSender } from '@/adapters/push-sender';
 import { LOGINS } from '@/dev/logins';
+import { threadOf } from '@/domain/chat/thread';
 import { DAY } from '@/domain/local-time';
-import { QUERIES } from '@/domain/queries';
-import { threadOf } from '@/domain/thread';
+import { QUERIES } from '@/domain/sync/queries';
 import { announce } from '@/functions/src/push/announce';
 import { followChat, muteChat, sendMessage } from '@/services/chat/chat';
 import { keepRegistered } from '@/services/push/registration';

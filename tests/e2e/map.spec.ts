@@ -1,7 +1,7 @@
 import { LOGINS } from '@/dev/logins';
 import { spot, TOWN_CENTRE } from '@/dev/sample/town';
 import { coordinates } from '@/domain/format';
-import { metresBetween } from '@/domain/geo';
+import { metresBetween } from '@/domain/map/geo';
 import { button, cutServer, expect, field, openTab, shown, test } from '@/tests/support/browser';
 import { ground, locationDot, pins } from '@/tests/support/map';
 import { addCamp, addClient, addIncident } from '@/tests/support/records';

@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { Linking, Platform } from 'react-native';
 import { Root } from '@/app/Root';
 import { RIVER_COUNTY, STATE } from '@/dev/sample/environments';
-import { creation } from '@/domain/changes';
+import { creation } from '@/domain/sync/changes';
 import { createCrashReporter } from '@/services/crashes/reporter';
 import { watchUncaught } from '@/services/crashes/uncaught';
 import { BROKEN_SHELTER } from '@/tests/support/routes';

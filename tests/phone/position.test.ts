@@ -3,7 +3,7 @@ import { AppState, Linking, Platform } from 'react-native';
 import { watchPosition } from '@/adapters/location';
 import { watchPosition as watchInTown } from '@/dev/adapters/location';
 import { TOWN_CENTRE } from '@/dev/sample/town';
-import { metresBetween } from '@/domain/geo';
+import { metresBetween } from '@/domain/map/geo';
 import { createTracker } from '@/services/location';
 import { fixAt } from '@/tests/support/routes';
 

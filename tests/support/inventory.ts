@@ -1,5 +1,5 @@
 import type { MemoryRegion } from '@/dev/sample/memory-region';
-import { toRecord } from '@/domain/wire';
+import { toRecord } from '@/domain/sync/wire';
 import { addClient } from './records';
 
 export const anItem = (name: string, fields = {}) => toRecord('inventory', name, { name, capacity: 10, ...fields });

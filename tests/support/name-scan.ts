@@ -1,4 +1,4 @@
-import { seenAt } from '@/domain/name-index';
+import { seenAt } from '@/domain/clients/name-index';
 import { fold } from '@/domain/search-text';
 
 const NO_MATCH = 3;

@@ -6,7 +6,7 @@ import { TEST_REGION } from '@/dev/sample/environments';
 import type { MemoryRegion } from '@/dev/sample/memory-region';
 import { bareRegion } from '@/dev/sample/river-county';
 import { storeDocuments, storeEnvironment, storeLogin } from '@/dev/sample/store';
-import { readRecord } from '@/domain/wire';
+import { readRecord } from '@/domain/sync/wire';
 import { databaseOf, environmentList } from '@/functions/src/platform/databases';
 
 aimAtEmulators();

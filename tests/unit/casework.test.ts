@@ -1,9 +1,9 @@
 import { range, sumBy } from 'es-toolkit';
 import { TEMPLATES } from '@/dev/sample/templates';
-import { answersIn, assessmentLines, progressOf, readAnswer } from '@/domain/assessments';
-import { firstMeeting, newClientForm, noteForm, serviceForm } from '@/domain/client-forms';
+import { answersIn, assessmentLines, progressOf, readAnswer } from '@/domain/clients/assessments';
+import { firstMeeting, newClientForm, noteForm, serviceForm } from '@/domain/clients/forms';
+import { chartedMonths, monthOf, serviceUse } from '@/domain/clients/service-use';
 import { addDays } from '@/domain/local-time';
-import { chartedMonths, monthOf, serviceUse } from '@/domain/service-use';
 import { clientNamed, HERE } from '@/tests/support/records';
 
 const TODAY = '2026-05-31';

@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
-import { Latest } from '@/domain/name-index';
+import { Latest } from '@/domain/clients/name-index';
 import { fold } from '@/domain/search-text';
-import { toRecord } from '@/domain/wire';
+import { toRecord } from '@/domain/sync/wire';
 import { followClients } from '@/services/search/client-search';
 import { Table } from '@/services/sync/table';
 import { scanNames } from '@/tests/support/name-scan';

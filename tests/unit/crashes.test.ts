@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { allowance } from '@/domain/allowance';
-import { traceOf } from '@/domain/crashes';
+import { traceOf } from '@/domain/launch/crashes';
 
 const HERMES = [
   '    at NoteRow (address at index.android.bundle:1:482113)',

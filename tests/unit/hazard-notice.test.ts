@@ -1,5 +1,5 @@
 import { RIVER_COUNTY } from '@/dev/sample/environments';
-import { namesIn, noticeOf, routeOf, statusOf } from '@/domain/hazard-notice';
+import { namesIn, noticeOf, routeOf, statusOf } from '@/domain/hazards/notice';
 
 const hazard = {
   type: 'Needles',

@@ -1,6 +1,6 @@
 import { mediaStoreOf } from '@/adapters/media-store';
 import { WORDING } from '@/constants/wording';
-import { fitWithin } from '@/domain/photos';
+import { fitWithin } from '@/domain/media/photos';
 import { CACHE_BYTES, photoCacheOf } from '@/services/media/photo-cache';
 import { picturesOf } from '@/services/media/pictures';
 import { stagePhoto } from '@/services/media/staging';

@@ -1,4 +1,4 @@
-import { toRecord } from '@/domain/wire';
+import { toRecord } from '@/domain/sync/wire';
 import { Replica } from '@/services/sync/replica';
 import { createTables } from '@/services/sync/store';
 import { memoryDevice } from '@/tests/support/memory-device';

@@ -1,5 +1,5 @@
+import { openingsOf, threadOf } from '@/domain/chat/thread';
 import { HOUR, MINUTE } from '@/domain/local-time';
-import { openingsOf, threadOf } from '@/domain/thread';
 
 const NOON = Date.parse('2027-01-05T12:00-08:00');
 const message = (key, after, more = {}) => ({ id: key, key, senderId: 'wren', sentAt: NOON + after, ...more });

@@ -1,4 +1,4 @@
-import { dependantsOf, heldUpIn, wordsOf } from '@/domain/unsent';
+import { dependantsOf, heldUpIn, wordsOf } from '@/domain/sync/unsent';
 
 const entry = (recordId, fields = {}, baseRev = 0) => ({ id: `${recordId}@${baseRev}`, recordId, fields, baseRev });
 const ids = (entries) => entries.map(({ id }) => id);

@@ -1,4 +1,4 @@
-import { storeLink, updateNeed } from '@/domain/updates';
+import { storeLink, updateNeed } from '@/domain/launch/updates';
 
 test.each([
   ['1.9.0', '1.10.0', '1.10.0', 'required'],

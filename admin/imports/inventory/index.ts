@@ -2,7 +2,7 @@ import { partition, pick, sumBy } from 'es-toolkit';
 import type { Importer } from '@/admin/imports/importer';
 import { counted } from '@/domain/format';
 import { inventoryFields } from '@/domain/records/shelter';
-import { toRecord } from '@/domain/wire';
+import { toRecord } from '@/domain/sync/wire';
 import { HEADINGS, type Column } from './headings';
 import { describeSeries, tellApart, type Shelter } from './namesakes';
 import { listingReader } from './row';

@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 import { allowance } from '@/domain/allowance';
-import { crashBatch, type CrashReport } from '@/domain/crashes';
+import { crashBatch, type CrashReport } from '@/domain/launch/crashes';
 import { HOUR } from '@/domain/local-time';
 import { Refusal } from '@/domain/refusal';
 import { memberCallable } from '@/functions/src/platform/callable';

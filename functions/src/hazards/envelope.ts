@@ -1,4 +1,4 @@
-import type { HazardNotice } from '@/domain/hazard-notice';
+import type { HazardNotice } from '@/domain/hazards/notice';
 
 /** One notice to one provider. A sender throws a Refusal with the reason that the worker is shown. */
 export interface Envelope {

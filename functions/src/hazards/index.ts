@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { allowance } from '@/domain/allowance';
-import { mayResend } from '@/domain/hazard-notice';
+import { mayResend } from '@/domain/hazards/notice';
 import { MINUTE } from '@/domain/local-time';
 import { id } from '@/domain/records/fields';
 import { Refusal } from '@/domain/refusal';
-import { readRecord } from '@/domain/wire';
+import { readRecord } from '@/domain/sync/wire';
 import { memberCallable } from '@/functions/src/platform/callable';
 import { environmentOf } from '@/functions/src/platform/databases';
 import { onWritten } from '@/functions/src/platform/triggers';

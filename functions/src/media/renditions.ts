@@ -1,4 +1,4 @@
-import { RENDITIONS, type PhotoSize } from '@/domain/photos';
+import { RENDITIONS, type PhotoSize } from '@/domain/media/photos';
 import { Refusal } from '@/domain/refusal';
 
 const MOST_PIXELS = 64_000_000;

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { FieldValue, type DocumentReference, type Firestore, type Transaction } from 'firebase-admin/firestore';
-import { CHUNK_BYTES, type PhotoSize } from '@/domain/photos';
+import { CHUNK_BYTES, type PhotoSize } from '@/domain/media/photos';
 import type { Renditions } from './renditions';
 
 /** `media/{key}` is the manifest, with the thumbnail. Its `chunks` hold the preview and, numbered, the whole photo. */

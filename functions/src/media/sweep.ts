@@ -3,7 +3,7 @@ import { FieldValue, type DocumentReference, type Firestore, type Transaction } 
 import { serverNow } from '@/adapters/server-clock';
 import { DAY } from '@/domain/local-time';
 import { id } from '@/domain/records/fields';
-import { readRecord } from '@/domain/wire';
+import { readRecord } from '@/domain/sync/wire';
 import { stamped } from '@/functions/src/platform/databases';
 import { deleteWithChunks, recordOf } from './store';
 

@@ -1,10 +1,10 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { serverNow } from '@/adapters/server-clock';
-import { activityOf, edit } from '@/domain/changes';
-import { mayRemovePhoto } from '@/domain/photos';
+import { mayRemovePhoto } from '@/domain/media/photos';
 import type { User } from '@/domain/records/organisation';
 import { Refusal } from '@/domain/refusal';
-import { readRecord } from '@/domain/wire';
+import { activityOf, edit } from '@/domain/sync/changes';
+import { readRecord } from '@/domain/sync/wire';
 import { stamped } from '@/functions/src/platform/databases';
 import { deleteWithChunks, manifestOf, partialOf, recordOf } from './store';
 

@@ -1,7 +1,7 @@
 import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
 import { allowance } from '@/domain/allowance';
 import { HOUR } from '@/domain/local-time';
-import { CHUNK_BYTES, requirePhotoSize } from '@/domain/photos';
+import { CHUNK_BYTES, requirePhotoSize } from '@/domain/media/photos';
 import { Refusal } from '@/domain/refusal';
 import { stamped } from '@/functions/src/platform/databases';
 import { renditionsOf, requirePhotoFormat } from './renditions';

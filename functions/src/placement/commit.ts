@@ -3,7 +3,7 @@ import { GrpcStatus, type DocumentSnapshot, type Firestore } from 'firebase-admi
 import { serverNow } from '@/adapters/server-clock';
 import { Ledger, Unread, type Search } from '@/domain/placement/ledger';
 import type { Kind } from '@/domain/records';
-import { readRecord } from '@/domain/wire';
+import { readRecord } from '@/domain/sync/wire';
 import { databaseOf, stamped } from '@/functions/src/platform/databases';
 
 const LOST_RACE: unknown[] = [

@@ -1,10 +1,10 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { HttpsError, onCall, type CallableOptions, type FunctionsErrorCode } from 'firebase-functions/https';
 import { z } from 'zod';
-import { parseOrRefuse } from '@/domain/changes';
 import { id } from '@/domain/records/fields';
 import type { Environment, User } from '@/domain/records/organisation';
 import { Refusal } from '@/domain/refusal';
+import { parseOrRefuse } from '@/domain/sync/changes';
 import { databaseOf, environmentOf } from './databases';
 import { REGION } from './deployment';
 import { requireMember, type Credentials } from './membership';

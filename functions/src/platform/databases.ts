@@ -3,7 +3,7 @@ import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 import { MINUTE } from '@/domain/local-time';
 import type { Environment } from '@/domain/records/organisation';
 import { Refusal } from '@/domain/refusal';
-import { fromWire, toWire } from '@/domain/wire';
+import { fromWire, toWire } from '@/domain/sync/wire';
 
 // firebase-functions keeps an app of its own under another name.
 export const adminApp = () => getApps().find(({ name }) => name === '[DEFAULT]') ?? initializeApp();

@@ -1,6 +1,6 @@
 import type { User } from '@/domain/records/organisation';
 import { Refusal } from '@/domain/refusal';
-import { fromWire } from '@/domain/wire';
+import { fromWire } from '@/domain/sync/wire';
 import { databaseOf } from './databases';
 
 /** The parts of a verified ID token that matter here. */

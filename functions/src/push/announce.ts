@@ -1,7 +1,7 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { pushSender } from '@/adapters/push-sender';
+import type { PushWords } from '@/domain/chat/push';
 import { DAY, HOUR } from '@/domain/local-time';
-import type { PushWords } from '@/domain/push';
 import type { Written } from '@/functions/src/platform/triggers';
 import { dropToken, recipientsAmong } from './tokens';
 

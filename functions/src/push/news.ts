@@ -1,8 +1,15 @@
-import { audienceOf, messageWords, newsOf, placementsChannel, placementWords, REQUESTS_CHANNEL } from '@/domain/push';
+import {
+  audienceOf,
+  messageWords,
+  newsOf,
+  placementsChannel,
+  placementWords,
+  REQUESTS_CHANNEL,
+} from '@/domain/chat/push';
+import { identityOf } from '@/domain/chat/thread';
 import { subjectOfChannel } from '@/domain/records/chat';
 import { partyKey } from '@/domain/stays';
-import { identityOf } from '@/domain/thread';
-import { readRecord } from '@/domain/wire';
+import { readRecord } from '@/domain/sync/wire';
 import type { Written } from '@/functions/src/platform/triggers';
 import { announce, claimPath } from './announce';
 

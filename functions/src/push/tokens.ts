@@ -1,7 +1,7 @@
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import type { Recipient } from '@/domain/push';
+import type { Recipient } from '@/domain/chat/push';
 import type { User } from '@/domain/records/organisation';
-import { fromWire } from '@/domain/wire';
+import { fromWire } from '@/domain/sync/wire';
 import { databaseOf } from '@/functions/src/platform/databases';
 import { DEPLOYED_ENVIRONMENTS } from '@/functions/src/platform/deployment';
 import type { Written } from '@/functions/src/platform/triggers';

@@ -1,9 +1,9 @@
 import { countBy, delay, keyBy, range, sortBy } from 'es-toolkit';
 import sharp from 'sharp';
 import { setServerClock } from '@/dev/adapters/server-clock';
-import { threadOf } from '@/domain/thread';
-import { answer, QUERIES } from '@/domain/queries';
+import { threadOf } from '@/domain/chat/thread';
 import { isOpenState } from '@/domain/stays';
+import { answer, QUERIES } from '@/domain/sync/queries';
 import { attemptsOf } from '@/services/placement/attempts';
 import { MIRRORED } from '@/services/sync/store';
 import { closePhones, openPhone, until } from '@/tests/support/phone';

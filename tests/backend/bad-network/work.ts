@@ -1,9 +1,9 @@
-import { creation, edit } from '@/domain/changes';
+import { photoChanges } from '@/domain/media/staged-photos';
 import { MEMBER_ACTIONS } from '@/domain/placement/actions';
 import { channelOf } from '@/domain/records/chat';
 import { Refusal } from '@/domain/refusal';
-import { photoChanges } from '@/domain/staged-photos';
 import { isOpenState } from '@/domain/stays';
+import { creation, edit } from '@/domain/sync/changes';
 import { sendMessage } from '@/services/chat/chat';
 import { stagePhoto } from '@/services/media/staging';
 import { performAction } from '@/services/placement/perform';

@@ -10,7 +10,7 @@ import { LOGINS } from '@/dev/logins';
 import { ENVIRONMENTS } from '@/dev/sample/environments';
 import { riverCounty } from '@/dev/sample/river-county';
 import { ACTIONS } from '@/domain/placement/actions';
-import { toRecord } from '@/domain/wire';
+import { toRecord } from '@/domain/sync/wire';
 import { createSession } from '@/services/account/session';
 import { Unreachable } from '@/services/failures';
 import { openWorkspace } from '@/services/workspace';

@@ -2,7 +2,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { uniq } from 'es-toolkit';
 import ts from 'typescript';
-import { QUERIES } from '@/domain/queries';
+import { QUERIES } from '@/domain/sync/queries';
 import { fieldOverrides, indexes } from '@/firestore.indexes.json';
 
 /** Every chain of `.where` and `.orderBy` in a file, followed back through the constants that it starts from. */

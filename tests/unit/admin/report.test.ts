@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { toCsv } from '@/admin/report/csv';
 import { monthFigures } from '@/admin/report/figures';
-import { toRecord } from '@/domain/wire';
+import { toRecord } from '@/domain/sync/wire';
 
 const at = (time: string) => Date.parse(`${time}:00-08:00`);
 const stay = (fields) =>

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { getPreciseDistance } from 'geolib';
-import { bearingTo, compassPoint, metresBetween } from '@/domain/geo';
-import { isJitter } from '@/domain/jitter';
+import { bearingTo, compassPoint, metresBetween } from '@/domain/map/geo';
+import { isJitter } from '@/domain/map/jitter';
 import { fixAt } from '@/tests/support/routes';
 
 const degrees = (most) => fc.integer({ min: -most * 1000, max: most * 1000 }).map((value) => value / 1000);

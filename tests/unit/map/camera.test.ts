@@ -1,7 +1,7 @@
 import { MAP, ZOOM } from '@/constants/map';
 import { spot, TOWN_CENTRE } from '@/dev/sample/town';
-import { metresBetween } from '@/domain/geo';
-import { offsetOf, positionAt } from '@/domain/viewport';
+import { metresBetween } from '@/domain/map/geo';
+import { offsetOf, positionAt } from '@/domain/map/viewport';
 import { cameraControls } from '@/services/map/camera';
 
 const VIEW = { centre: TOWN_CENTRE, zoom: 16, width: 390, height: 690 };

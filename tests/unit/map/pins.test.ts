@@ -1,9 +1,9 @@
 import { sumBy } from 'es-toolkit';
 import { MAP, ZOOM } from '@/constants/map';
 import { spot, TOWN_CENTRE } from '@/dev/sample/town';
-import { PIN_KINDS, PinTree } from '@/domain/pin-tree';
-import { boundsOf } from '@/domain/viewport';
-import { toRecord } from '@/domain/wire';
+import { PIN_KINDS, PinTree } from '@/domain/map/pin-tree';
+import { boundsOf } from '@/domain/map/viewport';
+import { toRecord } from '@/domain/sync/wire';
 import { canSpread, groupsIn } from '@/services/map/pin-groups';
 import { createPinIndex } from '@/services/map/pin-index';
 import { createTables } from '@/services/sync/store';

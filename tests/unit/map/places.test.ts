@@ -1,8 +1,8 @@
 import { spot, TOWN_CENTRE } from '@/dev/sample/town';
-import { hasLowAccuracy, placed, typedPosition } from '@/domain/placed';
-import { incidentChange, SITE_FORMS } from '@/domain/site-forms';
-import { nearestFirst, sitesMatching } from '@/domain/site-search';
-import { STARTER_TYPES } from '@/domain/starter-types';
+import { incidentChange, SITE_FORMS } from '@/domain/places/forms';
+import { hasLowAccuracy, placed, typedPosition } from '@/domain/places/placed';
+import { nearestFirst, sitesMatching } from '@/domain/places/search';
+import { STARTER_TYPES } from '@/domain/records/starter-types';
 import { HERE } from '@/tests/support/records';
 
 const TYPES = STARTER_TYPES.incidentTypes;

@@ -1,6 +1,6 @@
 import { daily } from '@/dev/sample/shelters';
-import { arrivalState, expectedBy } from '@/domain/arrival';
-import { intakeAt } from '@/domain/intake';
+import { arrivalState, expectedBy } from '@/domain/placement/arrival';
+import { intakeAt } from '@/domain/placement/intake';
 
 const ZONE = 'America/Los_Angeles';
 const DATES = { Mon: '2030-01-07', Tue: '2030-01-08' };

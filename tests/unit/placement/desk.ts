@@ -2,7 +2,7 @@ import { LOGINS } from '@/dev/logins';
 import { TEST_REGION } from '@/dev/sample/environments';
 import { bareRegion } from '@/dev/sample/river-county';
 import { daily } from '@/dev/sample/shelters';
-import { availability } from '@/domain/capacity';
+import { availability } from '@/domain/inventory/capacity';
 import { Refusal } from '@/domain/refusal';
 import { addClient } from '@/tests/support/records';
 import { at, ZONE } from '@/tests/support/week';

@@ -1,9 +1,9 @@
 import { daily } from '@/dev/sample/shelters';
 import { spot } from '@/dev/sample/town';
-import { fitOf } from '@/domain/fit';
-import { rankOffers } from '@/domain/offers';
+import { fitOf } from '@/domain/placement/fit';
+import { rankOffers } from '@/domain/placement/offers';
 import { NEEDS } from '@/domain/records/people';
-import { toRecord } from '@/domain/wire';
+import { toRecord } from '@/domain/sync/wire';
 
 const shelter = (facts, id = 'a') => toRecord('inventory', id, { name: id, capacity: 5, ...facts });
 const person = (needs = [], birthYear = 1980) => ({ needs, birthYear });

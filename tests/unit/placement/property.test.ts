@@ -1,7 +1,7 @@
 import { countBy, uniq } from 'es-toolkit';
 import fc from 'fast-check';
 import { daily } from '@/dev/sample/shelters';
-import { capacityOn } from '@/domain/capacity';
+import { capacityOn } from '@/domain/inventory/capacity';
 import { addDays, datesFrom, localTime, MINUTE } from '@/domain/local-time';
 import { ACTIONS } from '@/domain/placement/actions';
 import { sweepItem } from '@/domain/placement/inventory-rules';

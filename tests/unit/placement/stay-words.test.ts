@@ -1,10 +1,10 @@
 import { daily } from '@/dev/sample/shelters';
-import { describeAnswer, unseenAnswers } from '@/domain/answers';
-import { dialLink } from '@/domain/dial';
 import { formatFor } from '@/domain/format';
+import { dialLink } from '@/domain/inventory/dial';
 import { DAY, HOUR } from '@/domain/local-time';
-import { describeReservation, previewExtension, untilWords } from '@/domain/stay-words';
-import { toRecord } from '@/domain/wire';
+import { describeAnswer, unseenAnswers } from '@/domain/placement/answers';
+import { describeReservation, previewExtension, untilWords } from '@/domain/placement/stay-words';
+import { toRecord } from '@/domain/sync/wire';
 
 const MONDAY = '2030-01-07';
 const item = toRecord('inventory', 'harbor', { name: 'Harbor House', capacity: 2, hours: daily('08:00', '20:00') });
