@@ -22,8 +22,9 @@ interface DraftForm<Input, Output> {
   /**
    * The draft is dropped once this resolves. If it throws, the form keeps its text and `error` says why.
    * Pass an edit through `checked`: it makes a conflict of a draft whose fields have since changed elsewhere.
+   * `overtaken` names those fields.
    */
-  save(values: Output, checked: (edit: Change) => Change): Promise<unknown>;
+  save(values: Output, checked: (edit: Change) => Change, overtaken: string[]): Promise<unknown>;
 }
 
 /** A validated form whose text survives leaving the screen and restarting the app. */
@@ -62,8 +63,8 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
       let saved = false;
       await form.handleSubmit(async (values) => {
         const typedOver = Object.entries(drafts.get<Draft>(key)?.typedOver ?? {});
-        const overtaken = typedOver.some(([name, value]) => !isEqual(value, opened.initial[name]));
-        await save(values, overtaken ? asConflict : identity);
+        const overtaken = typedOver.flatMap(([name, value]) => (isEqual(value, opened.initial[name]) ? [] : name));
+        await save(values, overtaken.length > 0 ? asConflict : identity, overtaken);
         saved = true;
       })();
       if (saved) drafts.remove(key);

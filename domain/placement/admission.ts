@@ -4,7 +4,7 @@ import type { InventoryItem, Reservation } from '@/domain/records/shelter';
 import { isOpenState } from '@/domain/stays';
 import { toRecord } from '@/domain/sync/wire';
 import { NO_SPACE, type Parsed } from './actions';
-import { close, isLapsed, itemOf, post, refuse, tonightAt } from './bookkeeping';
+import { changeItem, close, isLapsed, itemOf, post, refuse, tonightAt } from './bookkeeping';
 import type { Ledger } from './ledger';
 
 /** Who is acting, and the id that makes the action safe to repeat. */
@@ -76,6 +76,8 @@ export function place(ledger: Ledger, input: Parsed<'assignReservation'>, act: A
   const item = admittingItem(ledger, input.inventoryId);
   requireUnplaced(ledger, clientIds);
   if (state === 'confirmed') requireUnits(ledger, item.id, clientIds.length);
+  // Only what is written is guarded, and a request must not slip in as a shelter turns confidential.
+  else changeItem(ledger, itemOf(ledger, item.id), {});
 
   const idOf = (index: number) => (index === 0 ? act.actionId : `${act.actionId}-${index}`);
   const shared = {

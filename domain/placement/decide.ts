@@ -44,11 +44,17 @@ export function decide<N extends ActionName>(ledger: Ledger, action: N, input: P
   const earlier = ledger.get('activities', actionId);
   if (earlier?.userId === userId && earlier.action === action) return earlier.result as ActionResult;
   if (!act.canAssign && !MEMBER_ACTIONS.includes(action)) refuse('not-allowed', 'Only a coordinator can do that');
-  if (earlier) refuse('invalid', 'That action id was already used for something else');
-  if (+ledger.now > (act.sendBy ?? Infinity))
+  if (earlier?.userId) refuse('invalid', 'That action id was already used for something else');
+  if (earlier || +ledger.now > (act.sendBy ?? Infinity))
     refuse('too-late', 'It did not reach the server in time, so nothing was changed');
 
   const outcome = RULES[action](ledger, input, act);
   const activity = { userId, action, verb: outcome.verb, at: +ledger.now, ...report(ledger, outcome) };
   return ledger.set('activities', actionId, activity).result;
+}
+
+/** Makes a refusal final: an earlier try that is still on its way is turned away too. False if one has got there. */
+export function shutOut(ledger: Ledger, actionId: string): boolean {
+  const earlier = ledger.get('activities', actionId) ?? ledger.set('activities', actionId, {} as { userId?: string });
+  return !earlier.userId;
 }

@@ -12,7 +12,8 @@ interface Books {
    * only says what to read early.
    */
   openReservations: { reservationId: string; inventoryId: string };
-  activities: { userId: string; action?: string; result?: object };
+  /** One with no user marks an action id that was refused for good. */
+  activities: { userId?: string; action?: string; result?: object };
 }
 
 /** An item's reservations: all that are confirmed, or any one at all. */

@@ -25,23 +25,28 @@ export function useItemForm(item: InventoryItem | undefined) {
   const [base, setBase] = useState(item);
   const rev = base?.rev ?? null;
   const [stale, setStale] = useState(false);
+  const [draftChecked, setDraftChecked] = useState(false);
 
   const draft = useDraftForm({
     key: `inventory/${item?.id ?? 'new'}`,
     schema: itemForm,
     initial: draftOf(item),
-    save: (values): Promise<void> => save(values),
+    save: (values, _, overtaken): Promise<void> => save(values, overtaken as FieldName[]),
   });
+
+  function showClashes(latest: InventoryItem, names: FieldName[]) {
+    for (const name of names) {
+      draft.form.setError(name, { message: `Someone else set this to: ${describeField(latest, name, clock)}` });
+    }
+    setStale(true);
+  }
 
   /** Brings a colleague's edit into the form around what was typed, so that the next Save goes through. */
   function catchUp(latest: InventoryItem) {
     const { adopted, clashing } = compareEdits(draftOf(base), draft.form.getValues(), latest);
     for (const name of adopted) draft.form.setValue(name, latest[name]);
-    for (const name of clashing) {
-      draft.form.setError(name, { message: `Someone else set this to: ${describeField(latest, name, clock)}` });
-    }
+    showClashes(latest, clashing);
     setBase(latest);
-    setStale(true);
   }
 
   async function point(error: unknown) {
@@ -51,8 +56,13 @@ export function useItemForm(item: InventoryItem | undefined) {
     throw error;
   }
 
-  async function save(values: InventoryFields) {
+  async function save(values: InventoryFields, overtaken: FieldName[]) {
     setStale(false);
+    setDraftChecked(true);
+    if (base && overtaken.length > 0 && !draftChecked) {
+      showClashes(base, overtaken);
+      throw new Refusal('stale', 'Someone else changed this since you began your draft');
+    }
     const fields = base ? changedFields(base, values) : values;
     if (Object.keys(fields).length === 0) return go.back();
     await performAction(workspace, 'saveInventory', { inventoryId, rev, fields }).catch(point);

@@ -49,13 +49,14 @@ export const attemptsOf = perWorkspace(({ server, connection, clock, unsent: { v
   async function ask({ id, name, input, at, unattended: triedBefore }: Attempt): Promise<Outcome | null> {
     for (let failures = 0; !closed; await delay(backoff(failures++), resting).catch(noop)) {
       if (!connection.isOnline()) continue;
+      const repeat = triedBefore || failures > 0;
       try {
         const sendBy = at + ACTION_LIFETIME;
-        return { result: await server.call<ActionResult>(name, { ...input, actionId: id, sendBy }) };
+        return { result: await server.call<ActionResult>(name, { ...input, actionId: id, sendBy, repeat }) };
       } catch (error) {
         if (!(error instanceof Refusal)) continue;
         const { reason, message, facts } = error;
-        if (!AT_THE_DOOR.includes(reason) || (failures === 0 && !triedBefore)) {
+        if (!AT_THE_DOOR.includes(reason) || !repeat) {
           return { refusal: { reason, message, facts } };
         }
       }

@@ -101,6 +101,23 @@ test('one action sent twice at once succeeds twice, with one reservation and one
   ]);
 });
 
+test('once a repeat is refused, the stalled first try cannot land after all', async () => {
+  const input = { actionId: randomUUID(), clientId: 'c0', inventoryId: 'home' };
+  await db.doc('inventory/home').update({ capacity: 0 });
+  expect(await act(coordinator, 'assignReservation', { ...input, repeat: true })).toBe('no-space');
+  await db.doc('inventory/home').update({ capacity: 1 });
+  expect(await act(coordinator, 'assignReservation', input)).toBe('too-late');
+  expect(await allStored('reservations')).toEqual([]);
+});
+
+test('a request and a shelter turning confidential cannot both succeed', async () => {
+  await Promise.all([
+    act(worker, 'requestReservation', { clientId: 'c0', inventoryId: 'home' }, anotherInstance()),
+    act(coordinator, 'saveInventory', { inventoryId: 'home', rev: 0, fields: { confidential: true } }),
+  ]);
+  expect(await allStored('reservations')).toHaveLength((await stored('inventory', 'home')).confidential ? 0 : 1);
+});
+
 test('two sweeps expire an overdue stay in each of two environments once', async () => {
   const second = sampleEnvironment('test-second', 'Second');
   const { documents } = await freshRegion((region) => {

@@ -136,3 +136,15 @@ test('a worker who follows a link to the editor is told who can use it', async (
   await openApp({ at: 'inventory-form?id=harbor', region: county() });
   expect(screen.getByText('Only a coordinator can edit inventory')).toBeOnTheScreen();
 });
+
+test('a restored draft shows a colleague’s newer value before it replaces it', async () => {
+  const { region, workspace } = await openApp({ at: 'inventory/harbor', login: coordinator, region: county() });
+  await act(async () => workspace.drafts.set('inventory/harbor', { capacity: 25, typedOver: { capacity: 20 } }));
+  await press(/^Edit/);
+  await press('Save');
+  expect(await screen.findByText('Someone else set this to: 600')).toBeOnTheScreen();
+  expect(region.get('inventory', 'harbor').capacity).toBe(600);
+  await press('Save');
+  await screen.findByText('Changes saved');
+  expect(region.get('inventory', 'harbor').capacity).toBe(25);
+});

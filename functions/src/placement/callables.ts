@@ -4,7 +4,11 @@ import { instant } from '@/domain/records/fields';
 import { signedInCallable } from '@/functions/src/platform/callable';
 import { perform } from './perform';
 
-const repeatable = z.object({ actionId: z.guid('actionId must be a UUID'), sendBy: instant.optional() });
+const repeatable = z.object({
+  actionId: z.guid('actionId must be a UUID'),
+  sendBy: instant.optional(),
+  repeat: z.boolean().optional(),
+});
 
 const callable = <N extends ActionName>(action: N) =>
   signedInCallable(z.intersection(ACTIONS[action], repeatable), (input, { environment, credentials }) =>

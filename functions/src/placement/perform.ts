@@ -1,7 +1,8 @@
 import { inOrder } from '@/domain/in-order';
 import type { ActionName, Parsed } from '@/domain/placement/actions';
-import { decide, pathsNamed } from '@/domain/placement/decide';
+import { decide, pathsNamed, shutOut } from '@/domain/placement/decide';
 import type { Ledger } from '@/domain/placement/ledger';
+import { Refusal } from '@/domain/refusal';
 import { requireMember, type Credentials } from '@/functions/src/platform/membership';
 import { commit } from './commit';
 
@@ -12,7 +13,7 @@ export async function perform<N extends ActionName>(
   environment: Ledger['environment'],
   credentials: Credentials,
   action: N,
-  input: Parsed<N> & { actionId: string; sendBy?: number },
+  input: Parsed<N> & { actionId: string; sendBy?: number; repeat?: boolean },
 ) {
   const { actionId, sendBy } = input;
   const paths = pathsNamed(actionId, input);
@@ -22,8 +23,16 @@ export async function perform<N extends ActionName>(
     const user = await member;
     return decide(ledger, action, input, { actionId, sendBy, userId: user.id, canAssign: user.canAssign === true });
   };
+  const attempt = () => commit(environment, decision, paths);
+  async function makeFinal(error: unknown) {
+    if (!input.repeat || !(error instanceof Refusal)) throw error;
+    await member;
+    if (await commit(environment, (ledger) => shutOut(ledger, actionId))) throw error;
+    return attempt();
+  }
+
   const contested = paths.find((path) => path.startsWith('inventory/')) ?? actionId;
-  const committed = inTurn(() => commit(environment, decision, paths), `${environment.id}/${contested}`);
+  const committed = inTurn(() => attempt().catch(makeFinal), `${environment.id}/${contested}`);
   const [result] = await Promise.all([committed, member]);
   return result;
 }
