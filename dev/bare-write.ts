@@ -3,6 +3,6 @@ import { databaseOf } from '@/functions/src/platform/databases';
 import { REGION } from './project';
 
 /** The least that a callable can do. The emulators serve it beside the real ones, as the benchmarks' yardstick. */
-export const bareWrite = onCall<{ round: number }>({ region: REGION }, async ({ data: { round } }) => {
-  await databaseOf('bench-usual').doc('campReports/bare').set({ round });
+export const bareWrite = onCall<{ environmentId: string; round: number }>({ region: REGION }, async ({ data }) => {
+  await databaseOf(data.environmentId).doc('campReports/bare').set({ round: data.round });
 });
