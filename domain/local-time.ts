@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 /** The one place that turns an instant into a timezone's date and time. */
 export interface LocalTime {
   /** `YYYY-MM-DD` */
@@ -38,9 +40,11 @@ export function localTime(now: Date | number, timezone: string): LocalTime {
   return zone.local;
 }
 
-// A bare date parses as UTC, where every day is equally long.
-export const addDays = (date: string, days: number) =>
-  new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
+// A bare date parses as UTC, where every day is equally long. Every row of a list asks about the same few.
+const midnightOf = memoize(Date.parse);
+const dateAt = memoize((midnight: number) => new Date(midnight).toISOString().slice(0, 10));
+
+export const addDays = (date: string, days: number) => dateAt(midnightOf(date) + days * DAY);
 
 export const daysBetween = (from: string, to: string) => (Date.parse(to) - Date.parse(from)) / DAY;
 
@@ -52,6 +56,8 @@ export const datesFrom = (from: string, to: string) =>
 
 export const laterOf = (a: string, b: string) => (a > b ? a : b);
 
-export const toMinutes = (clockTime: string) => Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));
+export const toMinutes = memoize(
+  (clockTime: string) => Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3)),
+);
 
-export const toClockTime = (minutes: number) => new Date(minutes * MINUTE).toISOString().slice(11, 16);
+export const toClockTime = memoize((minutes: number) => new Date(minutes * MINUTE).toISOString().slice(11, 16));
