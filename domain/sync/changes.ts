@@ -20,6 +20,8 @@ export interface Change {
   fields: Fields;
   /** The revision that was edited; 0 for a new record. */
   baseRev: number;
+  /** The change that made that revision. If it was this phone's and has lost a conflict, so has this one. */
+  after?: string;
   /** Chat writes none. */
   activity?: { verb: string; subject: RecordKey };
 }
@@ -72,7 +74,11 @@ export const creation = <K extends OwnedKind>(kind: K, id: string, fields: Field
 export function edit<K extends OwnedKind>(kind: K, record: Records[K], fields: Partial<FieldsOf<K>>): Change {
   const change = changeTo(kind, record.id, { ...record, ...fields }, record.rev);
   const before: Fields = { ...record };
-  return { ...change, fields: pickBy(change.fields, (value, name) => !isEqual(value, before[name])) };
+  return {
+    ...change,
+    after: record.actionId,
+    fields: pickBy(change.fields, (value, name) => !isEqual(value, before[name])),
+  };
 }
 
 /** Sets an edit against the revision before, so that the server keeps its version and the user is asked. */

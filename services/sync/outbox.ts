@@ -69,6 +69,11 @@ export class Outbox {
     );
   }
 
+  private baseOf({ after = '', baseRev }: Change) {
+    const earlier = this.find(after);
+    return earlier?.state === 'conflict' ? earlier.baseRev : baseRev;
+  }
+
   private nextOrder = () => (this.all().at(-1)?.order ?? 0) + 1;
 
   private laterEdits = ({ recordId, order }: Entry) =>
@@ -91,6 +96,7 @@ export class Outbox {
       return this.keep(
         real.map((change, index) => ({
           ...change,
+          baseRev: this.baseOf(change),
           id: newId(),
           order: order + index,
           at: at + index,

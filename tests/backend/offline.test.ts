@@ -140,6 +140,21 @@ test('when one user edits on two devices, the server keeps its version and the l
   expect((await stored('clients', 'rosa')).firstName).toBe('Rosalinda');
 });
 
+test('an edit begun on top of one that then conflicts is a conflict too', async () => {
+  const { outbox, store } = phone.workspace;
+  await phone.setSignal('stalled');
+  await rename(phone, 'rosa', 'Rosalind');
+  const opened = store.clients.get('rosa');
+  await db.doc('clients/rosa').update({ firstName: 'Rose', rev: 2, updatedAt: new Date() });
+  phone.setSignal('good');
+  await phone.sent();
+
+  await outbox.save(edit('clients', opened, { firstName: 'Rosalinda' }));
+  await phone.sent();
+  expect(outbox.all().map(({ state }) => state)).toEqual(['conflict', 'conflict']);
+  expect((await stored('clients', 'rosa')).firstName).toBe('Rose');
+});
+
 test('a restart brings only what changed, and a tombstone takes the history with it', async () => {
   await phone.workspace.outbox.save(note('one'));
   await phone.sent();
