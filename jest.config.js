@@ -35,6 +35,8 @@ const onPhone = (platform) => ({
 });
 
 module.exports = {
+  // Failures are repeated at the end, clear of what the emulators print.
+  reporters: [['default', { summaryThreshold: 1 }]],
   projects: [
     onNode('node', 'unit'),
     onPhone('ios'),

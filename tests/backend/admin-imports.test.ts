@@ -3,7 +3,7 @@ import { auth } from '@/admin/staff/accounts';
 import { PASSWORD } from '@/dev/logins';
 import { environmentList } from '@/functions/src/platform/databases';
 import { admin } from '@/tests/support/admin';
-import { closePhones, openPhone, until } from '@/tests/support/phone';
+import { closePhones, openPhone } from '@/tests/support/phone';
 import { addClient } from '@/tests/support/records';
 import {
   allStored,
@@ -17,6 +17,7 @@ import {
 } from '@/tests/support/region';
 import { resetLinksFor } from '@/tests/support/reset-links';
 import { clearScratch, fileOf } from '@/tests/support/tables';
+import { until } from '@/tests/support/until';
 
 Object.assign(process.env, { ROOFWARD_SETTINGS: 'dev/emulator.settings.json', ROOFWARD_ENVIRONMENT: TEST_REGION.id });
 

@@ -6,10 +6,11 @@ import { localTime } from '@/domain/local-time';
 import { edit } from '@/domain/sync/changes';
 import { writeMedia } from '@/functions/src/media/store';
 import { admin } from '@/tests/support/admin';
-import { closePhones, openPhone, until } from '@/tests/support/phone';
+import { closePhones, openPhone } from '@/tests/support/phone';
 import { addClient, addIncident, HERE } from '@/tests/support/records';
 import { allStored, db, freshRegion, stored, TEAM, TEST_REGION, unlistRegion } from '@/tests/support/region';
 import { clearScratch, scratchPath } from '@/tests/support/tables';
+import { until } from '@/tests/support/until';
 
 Object.assign(process.env, { ROOFWARD_SETTINGS: 'dev/emulator.settings.json', ROOFWARD_ENVIRONMENT: TEST_REGION.id });
 

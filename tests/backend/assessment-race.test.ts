@@ -1,8 +1,9 @@
 import { QUERIES } from '@/domain/sync/queries';
 import { openSitting } from '@/services/casework/sitting';
-import { closePhones, openPhone, until } from '@/tests/support/phone';
+import { closePhones, openPhone } from '@/tests/support/phone';
 import { addClient } from '@/tests/support/records';
 import { freshRegion, stored, TEAM, unlistRegion } from '@/tests/support/region';
+import { until } from '@/tests/support/until';
 
 afterEach(closePhones);
 afterAll(unlistRegion);

@@ -7,9 +7,10 @@ import { spot } from '@/dev/sample/town';
 import { traceOf } from '@/domain/launch/crashes';
 import { reportCrashes } from '@/functions/src/crashes';
 import { createCrashReporter } from '@/services/crashes/reporter';
-import { closePhones, openPhone, until } from '@/tests/support/phone';
+import { closePhones, openPhone } from '@/tests/support/phone';
 import { db, freshRegion, TEAM, TEST_REGION, unlistRegion } from '@/tests/support/region';
 import { GROVE } from '@/tests/support/routes';
+import { until } from '@/tests/support/until';
 
 jest.mock('firebase-functions/logger', () => ({
   ...jest.requireActual('firebase-functions/logger'),

@@ -1,9 +1,10 @@
 import { updateCurrentUser } from 'firebase/auth';
 import { DAY } from '@/domain/local-time';
 import { creation } from '@/domain/sync/changes';
-import { closePhones, openPhone, until } from '@/tests/support/phone';
+import { closePhones, openPhone } from '@/tests/support/phone';
 import { addClient } from '@/tests/support/records';
 import { freshRegion, stored, TEAM, unlistRegion } from '@/tests/support/region';
+import { until } from '@/tests/support/until';
 
 afterEach(closePhones);
 afterAll(unlistRegion);

@@ -5,9 +5,10 @@ import { Refusal } from '@/domain/refusal';
 import { creation } from '@/domain/sync/changes';
 import { attemptsOf } from '@/services/placement/attempts';
 import { performAction } from '@/services/placement/perform';
-import { closePhones, openPhone, until } from '@/tests/support/phone';
+import { closePhones, openPhone } from '@/tests/support/phone';
 import { addClient, clientNamed } from '@/tests/support/records';
 import { allStored, freshRegion, stored, TEAM, unlistRegion } from '@/tests/support/region';
+import { until } from '@/tests/support/until';
 
 const ROSA = { clientId: 'rosa', inventoryId: 'harbor' };
 

@@ -4,9 +4,10 @@ import { WORDING } from '@/constants/wording';
 import { HOUR } from '@/domain/local-time';
 import { channelOf } from '@/domain/records/chat';
 import { creation, edit } from '@/domain/sync/changes';
-import { closePhones, openPhone, until } from '@/tests/support/phone';
+import { closePhones, openPhone } from '@/tests/support/phone';
 import { addClient, clientNamed, HERE } from '@/tests/support/records';
 import { allStored, db, freshRegion, stored, TEAM, unlistRegion } from '@/tests/support/region';
+import { until } from '@/tests/support/until';
 
 const note = (id, body = 'Seen at the depot', clientId = 'rosa') => creation('notes', id, { clientId, body });
 const rename = ({ workspace }, id, firstName) =>

@@ -9,10 +9,11 @@ import { picturesOf } from '@/services/media/pictures';
 import { removePhoto } from '@/services/media/removal';
 import { stagePhoto, unstage } from '@/services/media/staging';
 import { giveUp } from '@/services/sync/give-up';
-import { closePhones, openPhone, until } from '@/tests/support/phone';
+import { closePhones, openPhone } from '@/tests/support/phone';
 import { grainyPhoto, markedPhoto } from '@/tests/support/photos';
 import { addCamp, addClient, HERE } from '@/tests/support/records';
 import { allStored, db, freshRegion, stored, TEAM, unlistRegion } from '@/tests/support/region';
+import { until } from '@/tests/support/until';
 
 let phone;
 const filesOf = (key, { device } = phone) => device.keys().filter((path) => path.includes(key));

@@ -8,13 +8,13 @@ import { announce } from '@/functions/src/push/announce';
 import { followChat, muteChat, sendMessage } from '@/services/chat/chat';
 import { keepRegistered } from '@/services/push/registration';
 import { clearPushes, pushesSent, tokenOf } from '@/tests/support/chat';
-import { closePhones, openPhone, until } from '@/tests/support/phone';
+import { closePhones, openPhone } from '@/tests/support/phone';
 import { addClient, addIncident, HERE } from '@/tests/support/records';
-import { allStored, db, freshRegion, TEAM, TEST_REGION, unlistRegion } from '@/tests/support/region';
+import { allStored, db, freshRegion, TEAM, TEST_REGION, triggersDone, unlistRegion } from '@/tests/support/region';
+import { until } from '@/tests/support/until';
 
 const { worker, colleague, coordinator } = TEAM;
 const FLOOD = 'incidents_flood';
-const MARKER = 'incidents_marker';
 
 const register = ({ workspace }, token) => keepRegistered(workspace, { register: async () => token });
 const act = ({ workspace }, name, input) => workspace.server.call(name, { actionId: randomUUID(), ...input });
@@ -25,11 +25,10 @@ async function say(phone, text, channel = FLOOD) {
   await phone.sent();
 }
 
-/** The pushes since the last call. The emulator runs triggers in order, so one more push shows that none is on its way. */
+/** The pushes since the last call. */
 async function takePushes() {
-  await db.collection(`channels/${MARKER}/messages`).add({ channel: MARKER, senderId: 'nobody', key: randomUUID() });
-  await until(async () => (await pushesSent()).some(({ channel }) => channel === MARKER));
-  const pushes = (await pushesSent()).filter(({ channel }) => channel !== MARKER);
+  await triggersDone();
+  const pushes = await pushesSent();
   await clearPushes();
   return pushes;
 }
@@ -39,8 +38,6 @@ beforeEach(async () => {
   await freshRegion((region) => {
     for (const id of ['rosa', 'lee']) addClient(region, id);
     addIncident(region, 'flood', { name: 'Rosa’s tent flooded' });
-    addIncident(region, 'marker', { by: 'watcher' });
-    region.documents.set('users/watcher', { active: true, pushToken: 'ios:watcher' });
     region.put('inventory', 'harbor', { name: 'Harbor House', capacity: 5 });
     const met = { ...HERE, clientId: 'rosa', at: Date.now(), note: '', chatChannel: 'encounters_met' };
     region.create('encounters', 'met', met, worker.id, met.at);

@@ -10,6 +10,7 @@ import { readEnvironment } from '@/services/account/membership';
 import { createSession, type Session } from '@/services/account/session';
 import { openLink, type Condition } from './link';
 import { memoryDevice } from './memory-device';
+import { until } from './until';
 
 const phones = [];
 // Every request under way listens to one signal, which Node takes for a leak.
@@ -106,13 +107,4 @@ export async function closePhones() {
   for (const phone of phones.splice(0)) phone.kill();
   // The emulator fails a write that it tries to report to a listener that has only just gone.
   await delay(200);
-}
-
-/** Polls until the check gives something truthy, and returns that. */
-export async function until<T>(check: () => T | Promise<T>, timeout = 60_000): Promise<T> {
-  for (const deadline = Date.now() + timeout; Date.now() < deadline; await delay(10)) {
-    const result = await check();
-    if (result) return result;
-  }
-  throw new Error(`Still waiting for ${check}`);
 }

@@ -1,13 +1,14 @@
 import { setServerClock } from '@/dev/adapters/server-clock';
 import { aimAtEmulators, LOOPBACK, PORTS } from '@/dev/local';
 import { login } from '@/dev/logins';
-import { PROJECT_ID, REGION } from '@/dev/project';
+import { PROJECT_ID } from '@/dev/project';
 import { TEST_REGION } from '@/dev/sample/environments';
 import type { MemoryRegion } from '@/dev/sample/memory-region';
 import { bareRegion } from '@/dev/sample/river-county';
 import { storeDocuments, storeEnvironment, storeLogin } from '@/dev/sample/store';
 import { readRecord } from '@/domain/sync/wire';
 import { databaseOf, environmentList } from '@/functions/src/platform/databases';
+import { until } from './until';
 
 aimAtEmulators();
 
@@ -34,13 +35,16 @@ export async function emptyDatabase(id: string, tries = 100) {
   if (!response.ok) throw new Error(await response.text());
 }
 
-/** The emulator runs one function at a time, so an answer means that every trigger queued before it has run. */
-export const functionsIdle = () =>
-  fetch(`http://${LOOPBACK}:${PORTS.functions}/${PROJECT_ID}/${REGION}/getServerTime`, { method: 'OPTIONS' });
+/** Resolves once the triggers of every write so far have run. A call would overtake them: they queue in Firestore. */
+export async function triggersDone() {
+  const rollCall = await db.collection('rollCalls').add({});
+  await until(async () => !(await rollCall.get()).exists, 120_000);
+}
 
 /** Empties the test region and gives it TEAM, the starter lists and whatever `fill` adds. Sample data is left alone. */
 export async function freshRegion(fill: (region: MemoryRegion) => unknown = () => {}, environment = {}) {
-  await functionsIdle();
+  // Tests reuse ids, so the last one's triggers would act on this one's records.
+  await triggersDone();
   setServerClock(null);
   const region = bareRegion({ ...TEST_REGION, ...environment });
   await Promise.all([fill(region), emptyDatabase(TEST_REGION.id)]);
@@ -49,6 +53,7 @@ export async function freshRegion(fill: (region: MemoryRegion) => unknown = () =
     ...Object.values(TEAM).map(storeLogin),
     storeDocuments(TEST_REGION.id, region.documents),
   ]);
+  await triggersDone();
   return region;
 }
 
