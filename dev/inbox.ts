@@ -5,6 +5,7 @@ import type { AddressInfo, Server } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { signingKeyOf } from '@/functions/src/hazards/signing-key';
 import { LOOPBACK } from './local';
 
 /**
@@ -37,7 +38,8 @@ export async function openInbox(secret: string) {
     if (method === 'DELETE') refusing.delete(to);
     if (method !== 'POST') return 200;
     const body = await readText(request);
-    const signature = createHmac('sha256', secret).update(`${headers['roofward-timestamp']}.${body}`).digest('hex');
+    const key = signingKeyOf(secret, `http://${headers.host}${url}`);
+    const signature = createHmac('sha256', key).update(`${headers['roofward-timestamp']}.${body}`).digest('hex');
     if (headers['roofward-signature'] !== signature) return 401;
     if (refusing.has(to)) return 503;
     received.push({ to, ...(JSON.parse(body) as object) });

@@ -32,6 +32,11 @@ export const importCommands = () => [
   importCommand('import-staff', 'add or update staff; newcomers get a password email', () => import('./staff')),
   importCommand('import-providers', 'add or update who receives hazard notices', () => import('./providers')),
   importCommand('import-templates', 'add or update assessment templates', () => import('./templates')),
+  environmentCommand(
+    'webhook-keys',
+    'show the key with which each provider checks its notices',
+    async () => (await import('./webhook-keys')).listWebhookKeys,
+  ),
   environmentCommand('remove-provider', 'stop offering a provider for hazard notices', async () =>
     (await import('./named-lists')).removeFrom('providers'),
   ).argument('<name>'),

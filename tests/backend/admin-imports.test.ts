@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { auth } from '@/admin/staff/accounts';
+import settings from '@/dev/emulator.settings.json';
 import { PASSWORD } from '@/dev/logins';
+import { signingKeyOf } from '@/functions/src/hazards/signing-key';
 import { environmentList } from '@/functions/src/platform/databases';
 import { admin } from '@/tests/support/admin';
 import { closePhones, openPhone } from '@/tests/support/phone';
@@ -187,16 +189,37 @@ describe('in a region with one bed taken', () => {
     expect(await stored('users', uid)).toMatchObject({ active: false });
   });
 
-  test('a shelter renamed in the file does not have its beds offered twice', async () => {
-    const [heading, old, renamed] = ['Name,Beds,Address', 'Pier Hall,48,3 Pier St', 'Ruiz Centre,48,3 pier st.'];
-    await importing('inventory', heading, old);
-    expect((await importing('inventory', heading, renamed)).json.problems).toEqual([
-      { row: 2, message: expect.stringMatching('address and beds of “Pier Hall”') },
+  test.each([
+    ['at one address', 'Pier Hall,48,3 Pier St', ['Ruiz Centre,52,3 pier st.']],
+    ['in a list with no addresses', 'Pier Hall,48,', ['Ruiz Centre,52,', 'Annex,6,', 'Quay House,5,']],
+  ])('a shelter renamed %s does not have its beds offered twice', async (_, old, renamed) => {
+    const listing = (...rows) => importing('inventory', 'Name,Beds,Address', ...rows);
+    await listing(old, 'Annex,6,');
+    expect((await listing(...renamed)).json.problems).toEqual([
+      { row: 2, message: expect.stringMatching('new name for “Pier Hall”') },
     ]);
-    expect((await importing('inventory', heading, 'Pier Annex,6,3 Pier St')).err).toMatch(
-      /not in this file.*Pier Hall/,
+    expect((await listing(old, ...renamed)).json).toMatchObject({ added: 1, problems: [] });
+    expect((await listing('Youth House,6,9 Elm St')).err).toMatch(/not in this file.*Pier Hall/);
+  });
+
+  test('each webhook gets a key of its own, and none is the secret', async () => {
+    await importing(
+      'providers',
+      'Name,Contact',
+      'Parks,https://a.test/parks',
+      'Roads,https://a.test/roads',
+      'Fire,duty@a.test',
     );
-    expect((await importing('inventory', heading, old, renamed)).json).toMatchObject({ added: 1, unchanged: 1 });
+    expect(await admin('webhook-keys')).toMatchObject({ code: 1, err: expect.stringMatching('webhookSecret') });
+
+    const webhookSecret = randomUUID();
+    jest.replaceProperty(process, 'env', {
+      ...process.env,
+      ROOFWARD_SETTINGS: fileOf(JSON.stringify({ ...settings, webhookSecret })),
+    });
+    const { keys } = (await admin('webhook-keys', '--json').finally(jest.restoreAllMocks)).json;
+    expect(keys).toContainEqual({ name: 'Parks', key: signingKeyOf(webhookSecret, 'https://a.test/parks') });
+    expect(new Set([webhookSecret, ...keys.map(({ key }) => key)]).size).toBe(3);
   });
 
   test.each([

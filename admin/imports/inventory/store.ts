@@ -71,17 +71,19 @@ function match(shelters: Shelter[], stored: InventoryItem[]): Save[] {
   });
 }
 
-const siteOf = ({ address, capacity }: Partial<InventoryFields>) => address && `${capacity} at ${keyOf(address)}`;
-
-/** A shelter that was renamed in the file would come in as a second one, and its beds would be offered twice. */
-function checkForRenames(added: Save[], absent: InventoryItem[]) {
+/**
+ * A shelter that was renamed in the file would come in as a second one, and its beds would be offered twice.
+ * In a fresh copy of the whole list, only a different address shows that a new name is not an old shelter.
+ */
+function checkForRenames(added: Save[], absent: InventoryItem[], isWholeList: boolean) {
   if (added.length === 0 || absent.length === 0) return;
-  const bySite = new Map(absent.map((item) => [siteOf(item), item.name]));
+  const byAddress = new Map(absent.map((item) => [keyOf(item.address ?? ''), item]));
   for (const { row, fields } of added) {
-    const former = fields.address && bySite.get(siteOf(fields));
+    const neighbour = fields.address && byAddress.get(keyOf(fields.address));
+    const former = neighbour || (isWholeList && (fields.address ? byAddress.get('') : absent[0]));
     if (!former) continue;
-    const advice = 'If they are one shelter, rename it in the app first. If they are two, list both';
-    refuseRow(row, `This new name has the address and beds of ${quoted(former)}. ${advice}`);
+    const advice = 'If they are one shelter, rename it in the app first. If not, list both or retire the old one';
+    refuseRow(row, `This could be a new name for ${quoted(former.name)}, which the file leaves out. ${advice}`);
   }
   const names = absent.slice(0, ABSENT_SHOWN).map(({ name }) => quoted(name));
   if (absent.length > ABSENT_SHOWN) names.push(counted(absent.length - ABSENT_SHOWN, 'other'));
@@ -116,15 +118,11 @@ function saveAll(ledger: Ledger, saves: Save[]) {
 }
 
 export async function storeInventory({ db, environment }: Target, shelters: Shelter[]) {
-  const stored = await readAll(
-    'inventory',
-    db.collection('inventory').select('name', 'address', 'capacity', 'reservable'),
-  );
+  const stored = await readAll('inventory', db.collection('inventory').select('name', 'address', 'reservable'));
   const saves = match(shelters, stored);
-  checkForRenames(
-    differenceBy(saves, stored, ({ id }) => id),
-    differenceBy(stored, saves, ({ id }) => id).filter(({ reservable }) => reservable),
-  );
+  const added = differenceBy(saves, stored, ({ id }) => id);
+  const absent = differenceBy(stored, saves, ({ id }) => id).filter(({ reservable }) => reservable);
+  checkForRenames(added, absent, saves.length - added.length > absent.length);
   return commit(
     environment,
     (ledger) => saveAll(ledger, saves),
