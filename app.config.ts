@@ -47,6 +47,7 @@ const config: ExpoConfig = {
   web: { favicon: './assets/favicon.png', output: 'single' },
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BRAND }],
+    'expo-background-task',
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
     [
       'expo-location',

@@ -10,6 +10,7 @@ import { createCrashReporter } from '@/services/crashes/reporter';
 import { watchUncaught } from '@/services/crashes/uncaught';
 import { watchNetwork } from '@/services/network';
 import { silenceWhileSignedOut } from '@/services/push/silence';
+import { sendInBackground } from '@/services/sync/background';
 import { files } from '@/storage/files';
 import { vault } from '@/storage/vault';
 
@@ -17,5 +18,6 @@ const session = createSession(connectBackend(), { vault, files, watchNetwork });
 const onCrash = createCrashReporter(session, { version: Constants.expoConfig?.version, platform: Platform.OS });
 watchUncaught(onCrash);
 silenceWhileSignedOut(session, () => push.unregister());
+sendInBackground(session);
 
 registerRootComponent(() => createElement(Root, { session, onCrash }));

@@ -10,6 +10,7 @@ import type { Workspace } from '@/services/workspace';
 import type { Courier } from './courier';
 import { recordCourier } from './record-courier';
 
+const LANES = ['records', 'chat', 'photos'] as const;
 const COURIERS: Partial<Record<Kind, Courier>> = {
   photos: photoCourier,
   messages: messageCourier,
@@ -30,6 +31,8 @@ function nextIn(lane: Courier['lane'], entries: Entry[]) {
   }
   return undefined;
 }
+
+export const canSendAny = (entries: Entry[]) => LANES.some((lane) => nextIn(lane, entries));
 
 /** Sends the outbox whenever there is a connection. Returns the function that stops it. */
 export function startDispatcher(workspace: Workspace) {
@@ -63,7 +66,7 @@ export function startDispatcher(workspace: Workspace) {
   }
 
   function pump() {
-    for (const lane of ['records', 'chat', 'photos'] as const) {
+    for (const lane of LANES) {
       const current = underWay.get(lane);
       if (current && (stopped || !outbox.find(current.id))) current.stop.abort();
       const entry = !current && !stopped && connection.isOnline() && nextIn(lane, outbox.all());
