@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 import { Backdrop } from '@/components/launch/Backdrop';
 import { CrashScreen } from '@/components/launch/CrashScreen';
 import { UpdatePrompt } from '@/components/launch/UpdatePrompt';
+import { TapGuard } from '@/components/ui/TapGuard';
 import { Themed } from '@/components/ui/Themed';
 import { SessionContext, useSession } from '@/context/session';
 import { useUpdate } from '@/hooks/use-update';
@@ -73,6 +74,7 @@ export function Root({ session, onCrash }: { session: Session; onCrash?: ReportC
               <Gate onCrash={onCrash} />
             </Portal.Host>
           </SessionContext>
+          <TapGuard />
         </Themed>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -14,6 +14,7 @@ export const TIMINGS = {
   /** Changes gather this long before the replica is saved. */
   replicaSave: 400,
   draftSave: 250,
+  doubleTap: 300,
   toast: 4_000,
   toastWithAction: 8_000,
   /** How long a sent contribution is still laid over its parent, while the server derives the same. */

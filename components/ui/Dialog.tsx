@@ -6,6 +6,7 @@ import { RADIUS, SPACE, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { IconSquare } from './IconSquare';
 import { Stack } from './Layout';
+import { useGuardOnClose } from './TapGuard';
 import { Text } from './Text';
 
 interface Props {
@@ -22,6 +23,7 @@ interface Props {
 /** A question that must be answered. It shows for as long as it is mounted. */
 export function Dialog({ title, message, icon, tone, onDismiss, children }: Props) {
   const backgroundColor = usePalette().card;
+  useGuardOnClose();
   return (
     <Portal>
       <PaperDialog

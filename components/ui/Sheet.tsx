@@ -10,6 +10,7 @@ import { useBottomEdge } from '@/hooks/use-bottom-clearance';
 import { usePalette } from '@/hooks/use-palette';
 import { IconButton } from './IconButton';
 import { Inline, Stack } from './Layout';
+import { useGuardOnClose } from './TapGuard';
 import { Text } from './Text';
 
 // The library's own parts announce themselves as sliders.
@@ -38,6 +39,7 @@ export function Sheet({ title, subtitle, onClose, children }: Props) {
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomEdge() + SPACE.small;
   useBackKey(onClose);
+  useGuardOnClose();
   return (
     <Portal>
       <Pressable

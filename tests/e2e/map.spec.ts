@@ -147,3 +147,22 @@ test('map: in a browser without WebGL, camps are still found and added', async (
   await expect(page.getByRole('heading', { name: 'Towpath' })).toBeVisible();
   await expect(shown(page, '44.06000, -123.09000')).toBeVisible();
 });
+
+test('map: the second half of a double tap that closes a sheet does not land on the tab beneath', async ({ phone }) => {
+  const page = await phone(LOGINS.stateWorker);
+  await locationDot(page).waitFor();
+  const tab = page.getByRole('tab', { name: 'Dashboard' });
+  const { x, y } = await tab.boundingBox();
+  await ground(page).click({ position: { x: 150, y: 300 } });
+  await button(page, 'Close').hover();
+  // Time stands still, so that a slow machine's two taps are as close as a thumb's.
+  await page.clock.pauseAt(Date.now() + 5_000);
+  await button(page, 'Close').dispatchEvent('click');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.mouse.click(x + 20, y + 20);
+  await expect(tab).toHaveAttribute('aria-selected', 'false');
+
+  await page.clock.resume();
+  await tab.click();
+  await expect(tab).toHaveAttribute('aria-selected', 'true');
+});
