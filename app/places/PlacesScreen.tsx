@@ -32,7 +32,11 @@ export function PlacesScreen() {
   return (
     <Screen
       title="Places"
-      subtitle={dotted(counted(found.length, noun), byDistance ? 'nearest first' : 'newest first')}
+      subtitle={
+        found.length > 0
+          ? dotted(counted(found.length, noun), byDistance ? 'nearest first' : 'newest first')
+          : undefined
+      }
       scrolls={false}
       footer={<Button icon="plus" label={`New ${noun}`} onPress={add} />}
     >

@@ -35,7 +35,10 @@ export function DashboardScreen() {
     icon: 'bed',
     title: 'No inventory yet',
     message: `${canAssign ? 'Add' : 'A coordinator can add'} the shelters that your team places people in.`,
-    action: canAssign ? { label: 'Add a shelter', icon: 'plus', onPress: () => go.to('InventoryForm') } : undefined,
+    action:
+      canAssign && list.source.status === 'live'
+        ? { label: 'Add a shelter', icon: 'plus', onPress: () => go.to('InventoryForm') }
+        : undefined,
   };
   const overview = (
     <>

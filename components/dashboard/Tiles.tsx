@@ -10,8 +10,7 @@ import { useOpenRequests } from '@/hooks/use-open-requests';
 import { useRecords } from '@/hooks/use-records';
 
 /** A count that has not come yet must not read as none. */
-const figureOf = (count: number, { status }: Source) =>
-  count === 0 && (status === 'loading' || status === 'failed') ? '–' : count;
+const figureOf = (count: number, { status }: Source) => (count === 0 && status !== 'live' ? '–' : count);
 
 export function Tiles({ onBedsFree }: { onBedsFree(): void }) {
   const go = useGo();
@@ -20,7 +19,7 @@ export function Tiles({ onBedsFree }: { onBedsFree(): void }) {
   const inventory = useMirror('inventory');
   const open = useOpenRequests();
   const due = useStays(QUERIES.dueToArrive());
-  const free = figureOf(bedsFree(items, now, timezone), inventory);
+  const free = items.length > 0 ? bedsFree(items, now, timezone) : figureOf(0, inventory);
   return (
     <Inline>
       <Tile label="Beds free" figure={free} tone={free === 0 ? 'bad' : 'good'} onPress={onBedsFree} />
