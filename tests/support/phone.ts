@@ -8,7 +8,7 @@ import { LOOPBACK, PORTS } from '@/dev/local';
 import { PASSWORD, type Login } from '@/dev/logins';
 import { readEnvironment } from '@/services/account/membership';
 import { createSession, type Session } from '@/services/account/session';
-import { openLink, type Condition } from './link';
+import { hangUpAbandoned, openLink, type Condition } from './link';
 import { memoryDevice } from './memory-device';
 import { until } from './until';
 
@@ -105,6 +105,5 @@ export async function openPhone(login: Login | null, { direct = false } = {}) {
 
 export async function closePhones() {
   for (const phone of phones.splice(0)) phone.kill();
-  // The emulator fails a write that it tries to report to a listener that has only just gone.
-  await delay(200);
+  await hangUpAbandoned();
 }

@@ -1,3 +1,4 @@
+import { retry } from 'es-toolkit';
 import { setServerClock } from '@/dev/adapters/server-clock';
 import { aimAtEmulators, LOOPBACK, PORTS } from '@/dev/local';
 import { login } from '@/dev/logins';
@@ -37,7 +38,8 @@ export async function emptyDatabase(id: string, tries = 100) {
 
 /** Resolves once the triggers of every write so far have run. A call would overtake them: they queue in Firestore. */
 export async function triggersDone() {
-  const rollCall = await db.collection('rollCalls').add({});
+  // The emulator fails a write that it tries to report to a listener that has only just gone.
+  const rollCall = await retry(() => db.collection('rollCalls').add({}), 10);
   await until(async () => !(await rollCall.get()).exists, 120_000);
 }
 

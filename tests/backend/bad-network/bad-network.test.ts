@@ -6,10 +6,11 @@ import { isOpenState } from '@/domain/stays';
 import { answer, QUERIES } from '@/domain/sync/queries';
 import { attemptsOf } from '@/services/placement/attempts';
 import { MIRRORED } from '@/services/sync/store';
+import { hangUpAbandoned } from '@/tests/support/link';
 import { closePhones, openPhone } from '@/tests/support/phone';
 import { seeded } from '@/tests/support/random';
 import { addCamp, addClient, addIncident } from '@/tests/support/records';
-import { allStored, db, freshRegion, TEAM, triggersDone, unlistRegion } from '@/tests/support/region';
+import { allStored, db, freshRegion, TEAM, unlistRegion } from '@/tests/support/region';
 import { until } from '@/tests/support/until';
 import { CHANNEL, SHELTERS, workOf } from './work';
 
@@ -103,7 +104,7 @@ test.each(SEEDS)(
       const phone = chance.pick(phones);
       await doSomething(phone.workspace, `op${index}`);
       await delay(chance.below(80));
-      if (index % 20 === 0) await triggersDone();
+      if (index % 20 === 0) await hangUpAbandoned();
       if (chance.next() > 0.15) continue;
       mishaps.push(chance.pick(['cut', 'stalled', 'deaf', 'deaf', 'restart', 'good', 'good', 'good', 'good', 'good']));
       await (mishaps.at(-1) === 'restart' ? phone.restart() : phone.setSignal(mishaps.at(-1)));
