@@ -15,6 +15,7 @@ import { Segments } from '@/components/ui/Segments';
 import type { ClientTab, ScreenProps } from '@/constants/routes';
 import { ListScrollContext } from '@/context/list-scroll';
 import { shortName } from '@/domain/records/people';
+import { useKeptHistory } from '@/hooks/clients/use-kept-history';
 import { usePlacements } from '@/hooks/placement/use-placements';
 import { useGo } from '@/hooks/use-go';
 import { useRecord } from '@/hooks/use-records';
@@ -34,6 +35,7 @@ export function ClientScreen({ route: { params }, navigation }: ScreenProps<'Cli
   const go = useGo();
   const client = useRecord('clients', params.id);
   const placed = usePlacements(params.id).open;
+  useKeptHistory(params.id);
   const open = OPTIONS.find(({ value }) => value === params.tab)?.value ?? 'placements';
   const [scrolledTab, setScrolledTab] = useState<ClientTab | null>(null);
   // Each tab opens at its top.

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { range } from 'es-toolkit';
+import { delay, range } from 'es-toolkit';
 import { WORDING } from '@/constants/wording';
 import { LOGINS } from '@/dev/logins';
 import { RIVER_COUNTY } from '@/dev/sample/environments';
@@ -268,4 +268,11 @@ test('a draft finished hours later keeps its own time and place, and offers here
   await finishDraft(/here and now/);
   expect(lastSeen().lat).not.toBe(met.lat);
   expect(lastSeen().at).toBeGreaterThan(met.at + HOUR);
+});
+
+test('an open profile brings its other tabs to the phone too', async () => {
+  const { watch } = (await openApp({ at: 'client/rosa' })).workspace;
+  const asked = () => watch.mock.calls.flatMap(([{ kind, where }]) => (where.clientId === 'rosa' ? kind : []));
+  await act(() => delay(1_100));
+  expect(new Set(asked())).toEqual(new Set(['reservations', 'notes', 'assessments', 'services', 'encounters']));
 });

@@ -57,10 +57,10 @@ export async function openApp({
   workspace.replica.markCurrent(Date.now());
   for (const { freshness } of Object.values(workspace.mirrors)) freshness.setState('live');
   workspace.connection.check = async () => workspace.connection.isOnline();
-  workspace.watch = (_query, _size, onState) => {
+  workspace.watch = jest.fn((_query, _size, onState) => {
     onState?.({ freshness: 'live', hasMore: false });
     return () => {};
-  };
+  });
   workspace.server.call = jest.fn(async (name, input) => {
     if (!(name in ACTIONS) || !workspace.connection.isOnline()) throw new Unreachable();
     const result = region.act(login, new Date(), name, input, input.actionId);
