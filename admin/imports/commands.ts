@@ -25,7 +25,8 @@ const importCommand = <F extends string, Item extends object>(
     .option('--map <field=column>', 'read a field from this column, or with "field=" leave it out (repeatable)', pairs)
     .option('--only <column=value>', 'take only the rows with this value (repeatable)', pairs)
     .option('--sheet <name>', 'the sheet to read, if several hold a list')
-    .option('--encoding <name>', 'such as macintosh or windows-1250, for text that is not UTF-8');
+    .option('--encoding <name>', 'such as macintosh or windows-1250, for text that is not UTF-8')
+    .option('--yes', 'go ahead with the changes that a first try asked about');
 
 export const importCommands = () => [
   importCommand('import-inventory', 'add or update shelters and other inventory', () => import('./inventory')),

@@ -8,6 +8,9 @@ import { Refusal } from '@/domain/refusal';
 
 export type Fate = 'added' | 'updated' | 'unchanged';
 
+/** Throws if `warnings` is not empty and the command was run without `--yes`. */
+export type RequireConfirmation = (warnings: Problem[]) => void;
+
 export interface Importer<F extends string, Item> extends Layout<F> {
   read(table: Table<F>): Item[];
   /** An item as `--json` gives it. */
@@ -15,7 +18,7 @@ export interface Importer<F extends string, Item> extends Layout<F> {
   toLine(item: Item): (string | number)[];
   summarise(items: Item[]): string;
   /** Writes all of the items or none. */
-  store(target: Target, items: Item[]): Promise<Fate[]>;
+  store(target: Target, items: Item[], requireConfirmation: RequireConfirmation): Promise<Fate[]>;
 }
 
 const PROBLEMS_SHOWN = 100;
@@ -57,7 +60,7 @@ function stoppedBy(problems: Problem[], items: object[], byRow = true): Outcome 
 export async function runImport<F extends string, Item extends object>(
   importer: Importer<F, Item>,
   file: string,
-  options: TableOptions & TargetOptions,
+  options: TableOptions & TargetOptions & { yes?: boolean },
 ): Promise<Outcome> {
   const { items, problems, table } = await readItems(importer, file, options);
   if (table) explain(table);
@@ -66,15 +69,24 @@ export async function runImport<F extends string, Item extends object>(
   const summary = importer.summarise(items);
   if (options.dryRun) return { data, text: `${columns(items.map(importer.toLine))}\nFound ${summary}.` };
 
+  function requireConfirmation(warnings: Problem[]) {
+    if (warnings.length === 0 || options.yes) return;
+    throw new Refusal('confirmation-required', `${counted(warnings.length, 'warning')} without --yes`, {
+      problems: warnings,
+    });
+  }
+
   try {
     const { openEnvironment } = await import('@/admin/cli/target');
-    const fates = await importer.store(await openEnvironment(options), items);
+    const fates = await importer.store(await openEnvironment(options), items, requireConfirmation);
     const { added = 0, updated = 0, unchanged = 0 } = countBy(fates, identity);
     const text = `Imported ${summary}: ${added} added, ${updated} updated, ${unchanged} unchanged.`;
     return { data: { ...data, added, updated, unchanged }, text };
   } catch (error) {
     // A row can also clash with what is stored.
-    if (!(error instanceof Refusal) || !error.facts.row) throw error;
-    return stoppedBy([{ row: Number(error.facts.row), message: error.message }], data.items);
+    if (!(error instanceof Refusal) || !error.facts.problems) throw error;
+    const outcome = stoppedBy(error.facts.problems as Problem[], data.items);
+    if (error.reason !== 'confirmation-required') return outcome;
+    return { ...outcome, text: `${outcome.text} If the file is right, add --yes.` };
   }
 }

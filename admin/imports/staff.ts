@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, omit } from 'es-toolkit';
 import { refuse } from '@/admin/cli/output';
 import { emailAddress, oneOf, yesOrNo } from '@/admin/table/cells';
 import { onlyOnce } from '@/admin/table/table';
@@ -19,6 +19,7 @@ const HEADINGS = {
 };
 
 export interface Recruit {
+  row: number;
   email: string;
   displayName: string;
   role?: Role;
@@ -53,11 +54,18 @@ export const importer: Importer<keyof typeof HEADINGS, Recruit> = {
       const displayName = compact([name, surname && !` ${name} `.includes(` ${surname} `) && surname]).join(' ');
       if (countCharacters(displayName) > LIMITS.name) refuse(`A name has at most ${LIMITS.name} characters`);
       requireNew(email, row.number, email);
-      return { email, displayName, role: row.read('role', roleNamed), canAssign: row.read('canAssign', mayAssign) };
+      return {
+        row: row.number,
+        email,
+        displayName,
+        role: row.read('role', roleNamed),
+        canAssign: row.read('canAssign', mayAssign),
+      };
     });
   },
 
+  toJson: (recruit) => omit(recruit, ['row']),
   toLine: ({ displayName, email, role = '', canAssign }) => [displayName, email, role, canAssign ? 'assigns beds' : ''],
   summarise: (items) => counted(items.length, 'staff member'),
-  store: async (target, items) => (await import('@/admin/staff/enrol')).enrol(target, items),
+  store: async (...args) => (await import('@/admin/staff/enrol')).enrol(...args),
 };

@@ -3,8 +3,10 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { refuse, say } from '@/admin/cli/output';
 import { inSteps } from '@/admin/cli/progress';
 import type { Target } from '@/admin/cli/target';
+import type { RequireConfirmation } from '@/admin/imports/importer';
 import { fateOf } from '@/admin/imports/matching';
 import type { Recruit } from '@/admin/imports/staff';
+import type { Problem } from '@/admin/table/table';
 import { counted } from '@/domain/format';
 import type { User } from '@/domain/records/organisation';
 import { stamped } from '@/functions/src/platform/databases';
@@ -18,6 +20,19 @@ function standingOf({ displayName, role, canAssign }: Recruit, stored?: User) {
   const newRole = role ?? stored?.role ?? 'worker';
   const asBefore = newRole === stored?.role ? stored.canAssign : undefined;
   return { displayName, role: newRole, canAssign: canAssign ?? asBefore ?? newRole === 'coordinator' };
+}
+
+function describeAccess({ role, canAssign }: Pick<User, 'role' | 'canAssign'>) {
+  return `a ${role} who ${canAssign ? 'assigns' : 'requests'} beds`;
+}
+
+/** Warns if the row changes `role` or `canAssign` of `stored`, so that a stale file cannot silently revert `set-role`. */
+function findAccessWarnings(recruit: Recruit, stored?: User): Problem[] {
+  if (!stored) return [];
+  const before = describeAccess(stored);
+  const after = describeAccess(standingOf(recruit, stored));
+  if (before === after) return [];
+  return [{ row: recruit.row, message: `${recruit.email} is ${before}, and would become ${after}` }];
 }
 
 async function invite({ settings }: Target, newcomers: Recruit[]) {
@@ -34,13 +49,16 @@ async function invite({ settings }: Target, newcomers: Recruit[]) {
 }
 
 /** Accounts come first and open nothing by themselves. One commit then lets everyone in. */
-export async function enrol(target: Target, recruits: Recruit[]) {
+export async function enrol(target: Target, recruits: Recruit[], requireConfirmation: RequireConfirmation) {
   const { db, environment } = target;
   const accounts = await findAccounts(recruits.map(({ email }) => ({ email })));
   const ids = new Map(accounts.map(({ email, uid }) => [email, uid]));
   const memberships = await membershipsOf(target, [...ids.values()]);
   const here = new Map(
     memberships.filter((user) => user.environmentId === environment.id).map((user) => [user.id, user]),
+  );
+  requireConfirmation(
+    recruits.flatMap((recruit) => findAccessWarnings(recruit, here.get(ids.get(recruit.email) ?? ''))),
   );
   const known = new Set<string | undefined>(memberships.map(({ id }) => id));
   const newcomers = recruits.filter(({ email }) => !known.has(ids.get(email)));

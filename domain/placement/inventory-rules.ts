@@ -42,9 +42,8 @@ export function saveItem(ledger: Ledger, id: string, given: Partial<InventoryFie
   const stored = ledger.get('inventory', id);
   if (stored && fields.checkOut && fields.checkOut !== stored.checkOut) prepareCheckOut(ledger, id, fields.checkOut);
   if (stored && fields.confidential && !stored.confidential && ledger.search(`any/${id}`).length > 0) {
-    refuse('invalid', 'Clients are on record at this shelter. Retire it, and add it again as confidential', {
-      field: 'confidential',
-    });
+    const advice = 'Remove its address and position, retire it, and add it again as confidential';
+    refuse('invalid', `Clients are on record at this shelter. ${advice}`, { field: 'confidential' });
   }
   const item = ledger.get('inventory', id) ?? newItem(id, fields);
   const { minAge, maxAge, confidential } = { ...item, ...fields };

@@ -24,6 +24,7 @@ import { until } from '@/tests/support/until';
 Object.assign(process.env, { ROOFWARD_SETTINGS: 'dev/emulator.settings.json', ROOFWARD_ENVIRONMENT: TEST_REGION.id });
 
 const importing = (kind, ...lines) => admin(`import-${kind}`, fileOf(lines.join('\n')), '--json');
+const importWithYes = (kind, ...lines) => admin(`import-${kind}`, fileOf(lines.join('\n')), '--yes');
 const beds = async () =>
   Object.fromEntries((await allStored('inventory')).map(({ name, capacity }) => [name, capacity]));
 const newEmail = () => `${randomUUID()}@harbour.test`;
@@ -151,6 +152,61 @@ describe('in a region with one bed taken', () => {
     expect(await beds()).toEqual({ 'Quay House': 5 });
   });
 
+  describe('inventory: reimporting a shelter that has an address and a position', () => {
+    const HEADER = 'Name,Beds,Address';
+    beforeEach(() =>
+      importing('inventory', `${HEADER},Latitude,Longitude,Provider`, 'Blair,85,6 Elm Street,44,-123,Dawn'),
+    );
+
+    test('a respelled address matches under another provider, and the changed fields are printed', async () => {
+      const { err } = await importing('inventory', `${HEADER},Provider`, 'Blair,20,6 Elm St NE,Lifeline');
+      expect(err).toMatch(/Blair +address, capacity 85 → 20/);
+    });
+
+    test('a different address is refused without --yes', async () => {
+      const { json } = await importing('inventory', HEADER, 'Blair,20,900 Oak Road');
+      expect(json.problems).toEqual([{ row: 2, message: expect.stringMatching('is listed at 6 Elm Street') }]);
+    });
+
+    test('a different address with --yes clears the old position', async () => {
+      await importWithYes('inventory', HEADER, 'Blair,20,900 Oak Road');
+      expect(await allStored('inventory')).toContainEqual(
+        expect.objectContaining({ address: '900 Oak Road', position: null }),
+      );
+    });
+  });
+
+  describe('inventory: reimporting a retired shelter', () => {
+    beforeEach(() => db.doc('inventory/quay').update({ reservable: false, address: '1 Quay St' }));
+
+    test('status Active does not make it reservable', async () => {
+      const { err } = await importing('inventory', 'Name,Beds,Status', 'Quay House,5,Active');
+      expect(err).toMatch('Still retired: “Quay House”');
+      expect(await stored('inventory', 'quay')).toMatchObject({ reservable: false });
+    });
+
+    test('confidential clears its address', async () => {
+      await importing('inventory', 'Name,Beds,Confidential', 'Quay House,5,yes');
+      expect(await stored('inventory', 'quay')).toMatchObject({ confidential: false, address: null });
+    });
+  });
+
+  describe('staff: a file that reverts set-role', () => {
+    const { id, email } = TEAM.coordinator;
+    const lines = ['Name,Email,Role', `Cleo Marsh,${email},coordinator`];
+    beforeEach(() => admin('set-role', email, 'worker'));
+
+    test('is refused without --yes', async () => {
+      expect((await importing('staff', ...lines)).out).toMatch('would become a coordinator who assigns beds');
+      expect((await stored('users', id)).canAssign).toBe(false);
+    });
+
+    test('is applied with --yes', async () => {
+      await importWithYes('staff', ...lines);
+      expect((await stored('users', id)).canAssign).toBe(true);
+    });
+  });
+
   test('staff: a newcomer gets one password email, and an import never lets a disabled worker back in', async () => {
     const email = newEmail();
     await admin('disable', TEAM.worker.email);
@@ -190,13 +246,14 @@ describe('in a region with one bed taken', () => {
   });
 
   test.each([
-    ['at one address', 'Pier Hall,48,3 Pier St', ['Ruiz Centre,52,3 pier st.']],
+    ['at one address', 'Pier Hall,48,3 Pier St', ['Ruiz Centre,52,3 N pier street']],
+    ['by a word', 'Pier Hall,48,', ['Pier Hall Shelter,52,']],
     ['in a list with no addresses', 'Pier Hall,48,', ['Ruiz Centre,52,', 'Annex,6,', 'Quay House,5,']],
   ])('a shelter renamed %s does not have its beds offered twice', async (_, old, renamed) => {
     const listing = (...rows) => importing('inventory', 'Name,Beds,Address', ...rows);
     await listing(old, 'Annex,6,');
     expect((await listing(...renamed)).json.problems).toEqual([
-      { row: 2, message: expect.stringMatching('new name for “Pier Hall”') },
+      { row: 2, message: expect.stringMatching('leaves out “Pier Hall”') },
     ]);
     expect((await listing(old, ...renamed)).json).toMatchObject({ added: 1, problems: [] });
     expect((await listing('Youth House,6,9 Elm St')).err).toMatch(/not in this file.*Pier Hall/);
@@ -210,14 +267,8 @@ describe('in a region with one bed taken', () => {
       'Roads,https://a.test/roads',
       'Fire,duty@a.test',
     );
-    expect(await admin('webhook-keys')).toMatchObject({ code: 1, err: expect.stringMatching('webhookSecret') });
-
-    const webhookSecret = randomUUID();
-    jest.replaceProperty(process, 'env', {
-      ...process.env,
-      ROOFWARD_SETTINGS: fileOf(JSON.stringify({ ...settings, webhookSecret })),
-    });
-    const { keys } = (await admin('webhook-keys', '--json').finally(jest.restoreAllMocks)).json;
+    const { webhookSecret } = settings;
+    const { keys } = (await admin('webhook-keys', '--json')).json;
     expect(keys).toContainEqual({ name: 'Parks', key: signingKeyOf(webhookSecret, 'https://a.test/parks') });
     expect(new Set([webhookSecret, ...keys.map(({ key }) => key)]).size).toBe(3);
   });

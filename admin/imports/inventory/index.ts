@@ -39,5 +39,5 @@ export const importer: Importer<Column, Shelter> = {
     return [total(shelters, 'shelter', 'bed'), total(others, 'other item', 'unit')].filter(Boolean).join(' and ');
   },
 
-  store: async (target, items) => (await import('./store')).storeInventory(target, items),
+  store: async (...args) => (await import('./store')).storeInventory(...args),
 };
