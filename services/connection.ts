@@ -43,7 +43,8 @@ export function createConnection(watchNetwork: WatchNetwork, probe: () => Promis
     } catch {
       // Whatever the cause, the server cannot be used now.
       lost();
-      probeIn(backoff(failures++));
+      // `signal` is aborted by a network change, which has already scheduled the next probe.
+      if (!signal.aborted) probeIn(backoff(failures++));
       return false;
     } finally {
       clearTimeout(doubt);
