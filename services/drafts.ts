@@ -31,6 +31,7 @@ export async function openDrafts(vault: Vault) {
 
   return {
     get: <T>(key: string) => drafts.get(key) as T | undefined,
+    getCount: () => drafts.size,
     set(key: string, value: unknown) {
       drafts.set(key, value);
       touched.add(key);

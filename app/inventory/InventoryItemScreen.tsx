@@ -45,7 +45,7 @@ export function InventoryItemScreen({ route: { params } }: ScreenProps<'Inventor
           <ItemFacts item={item} />
         </>
       ) : (
-        <ItemViews item={item} tonight={space.night} summary={summary} />
+        <ItemViews item={item} availability={space} summary={summary} />
       )}
       {changing && <CapacitySheet item={item} onClose={() => setChanging(false)} />}
     </Screen>

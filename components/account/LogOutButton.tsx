@@ -1,8 +1,9 @@
+import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { StripButton } from '@/components/dashboard/StripButton';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { useSession } from '@/context/session';
+import { useSession, useWorkspace } from '@/context/session';
 import { counted } from '@/domain/format';
 import { useUnanswered } from '@/hooks/placement/use-attempts';
 import { useGo } from '@/hooks/use-go';
@@ -19,6 +20,7 @@ function Warning({ unsent, onLogOut, onClose }: WarningProps) {
   const go = useGo();
   const [discarding, setDiscarding] = useState(false);
   const unanswered = useUnanswered().length;
+  const draftCount = useWorkspace().drafts.getCount();
   const changes = counted(unsent, 'change');
   const stay = <Button variant="plain" label="Stay signed in" onPress={onClose} />;
 
@@ -28,9 +30,12 @@ function Warning({ unsent, onLogOut, onClose }: WarningProps) {
   }
 
   if (unsent === 0) {
-    const standing =
-      unanswered > 0 ? `Still waiting for an answer to ${counted(unanswered, 'action')}.` : 'Everything has been sent.';
-    const message = `${standing} You will need your password and a connection to sign in again.`;
+    const warnings = compact([
+      unanswered > 0 && `Still waiting for an answer to ${counted(unanswered, 'action')}.`,
+      draftCount > 0 &&
+        `Your team cannot see ${counted(draftCount, 'unsaved draft')}, kept locked on this phone for your return.`,
+    ]);
+    const message = `${warnings.join(' ') || 'Everything has been sent.'} You will need your password and a connection to sign in again.`;
     return (
       <Dialog icon="logout" title="Log out?" message={message} onDismiss={onClose}>
         <Button label="Log out now" onPress={onLogOut} />

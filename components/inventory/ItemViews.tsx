@@ -4,6 +4,7 @@ import { Stack } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
+import type { Availability } from '@/domain/inventory/capacity';
 import type { RosterLine } from '@/domain/inventory/roster';
 import type { InventoryItem } from '@/domain/records/shelter';
 import { QUERIES } from '@/domain/sync/queries';
@@ -22,18 +23,30 @@ const NOBODY = {
 } as const;
 
 /** The roster can be hundreds long, so everything else about an item stands beside it and not beneath it. */
-export function ItemViews({ item, tonight, summary }: { item: InventoryItem; tonight: string; summary: ReactNode }) {
+export function ItemViews({
+  item,
+  availability,
+  summary,
+}: {
+  item: InventoryItem;
+  availability: Availability;
+  summary: ReactNode;
+}) {
   const roster = useRoster(QUERIES.rosterOf(item.id));
   const requests = useOpenRequests();
   const [view, setView] = useState<'tonight' | 'waiting' | 'capacity' | 'details'>('tonight');
   const [openId, setOpenId] = useState<string | null>(null);
   const waiting = requests.records.filter(({ inventoryId }) => inventoryId === item.id);
   const onRoster = view === 'tonight';
+  const isRosterPartial = roster.source.status !== 'live' && roster.total < availability.taken;
+  const rosterCountLabel = isRosterPartial
+    ? `${roster.total} of ${availability.taken} on this phone`
+    : `${roster.total} placed`;
 
   const panel = (
     <Stack>
       {view === 'waiting' && <WaitingPanel waiting={waiting} source={requests} onOpen={setOpenId} />}
-      {view === 'capacity' && <CapacityPanel item={item} tonight={tonight} />}
+      {view === 'capacity' && <CapacityPanel item={item} tonight={availability.night} />}
       {view === 'details' && <ItemFacts item={item} />}
     </Stack>
   );
@@ -50,7 +63,7 @@ export function ItemViews({ item, tonight, summary }: { item: InventoryItem; ton
           { value: 'details', label: 'Details' },
         ]}
       />
-      {onRoster && <Section title="Roster" aside={roster.total > 0 ? `${roster.total} placed` : undefined} />}
+      {onRoster && <Section title="Roster" aside={roster.total > 0 ? rosterCountLabel : undefined} />}
       {onRoster && <RosterSearch roster={roster} />}
     </>
   );

@@ -11,17 +11,20 @@ import { useBottomEdge } from '@/hooks/use-bottom-clearance';
 import { usePalette } from '@/hooks/use-palette';
 import { lightHaptic, successHaptic } from '@/services/haptics';
 
-interface Props extends Omit<Look, 'label'> {
-  title: string;
-  detail: string;
-  /** How many more wait behind this one. */
-  more: number;
-  onOpen?(): void;
+export interface NewsQueueProps {
+  /** The number of notices queued after this one. */
+  remainingCount: number;
   onSeen(): unknown;
 }
 
+interface Props extends NewsQueueProps, Omit<Look, 'label'> {
+  title: string;
+  detail: string;
+  onOpen?(): void;
+}
+
 /** Stays until it is dismissed. It takes its room beneath the screen, so it covers no form and no directions. */
-export function NewsDock({ icon, tone, title, detail, more, onOpen, onSeen }: Props) {
+export function NewsDock({ icon, tone, title, detail, remainingCount, onOpen, onSeen }: Props) {
   const palette = usePalette();
   const paint = { backgroundColor: palette.card, borderColor: palette[tone], paddingBottom: useBottomEdge() };
   const spoken = `${title}. ${detail}`;
@@ -50,7 +53,11 @@ export function NewsDock({ icon, tone, title, detail, more, onOpen, onSeen }: Pr
       </Inline>
       <ButtonRow>
         {onOpen && <Button label="View" variant="outlined" disabled={settling} onPress={open} />}
-        <Button label={more > 0 ? `Next (${more} more)` : 'Got it'} disabled={settling} onPress={onSeen} />
+        <Button
+          label={remainingCount > 0 ? `Next (${remainingCount} more)` : 'Got it'}
+          disabled={settling}
+          onPress={onSeen}
+        />
       </ButtonRow>
     </Stack>
   );

@@ -3,12 +3,9 @@ import { Button } from '@/components/ui/Button';
 import { ChooseOne } from '@/components/ui/Choices';
 import { RELEASE_WORDS } from '@/domain/placement/stay-words';
 import { RELEASE_REASONS, type ReleaseReason } from '@/domain/records/shelter';
+import { PartyScopePicker } from './PartyScopePicker';
 
 const REASONS = RELEASE_REASONS.map((value) => ({ value, label: RELEASE_WORDS[value] }));
-const WHO = [
-  { value: false, label: 'This person' },
-  { value: true, label: 'Everyone placed together' },
-];
 
 interface Props {
   inParty: boolean;
@@ -30,7 +27,7 @@ export function ReleaseForm({ inParty, busy, onRelease }: Props) {
         value={reason}
         onChange={setReason}
       />
-      {inParty && <ChooseOne label="For whom" options={WHO} value={wholeParty} onChange={setWholeParty} />}
+      {inParty && <PartyScopePicker wholeParty={wholeParty} onChange={setWholeParty} />}
       <Button
         label="Release now"
         tone="bad"

@@ -21,6 +21,7 @@ export function ReservationCard(props: ActionsProps) {
   const go = useGo();
   const reading = useReading();
   const state = stateNow(reservation, item.checkOut, reading.now, reading.timezone);
+  const isBlockedByRetirement = !item.reservable && isOpenState(reservation.state) && state !== 'confirmed';
 
   function openShelter() {
     onLeave?.();
@@ -43,13 +44,21 @@ export function ReservationCard(props: ActionsProps) {
       {isStale(reservation, reading.now) && (
         <Notice {...STALE_LOOK} title={STALE_LOOK.label} detail="Over a day old. Is it still needed?" />
       )}
+      {isBlockedByRetirement && (
+        <Notice tone="waiting" title="No longer taking reservations" detail="Another place is needed." />
+      )}
+      {item.kind === 'other' && state === 'confirmed' && (
+        <Text variant="secondary" centred>
+          A client holds one place at a time. For a bed, a coordinator can move this one.
+        </Text>
+      )}
       {state === 'requested' && (
         <Text variant="secondary" centred>
           Nothing is held until a coordinator approves.
         </Text>
       )}
       {reservation.state === 'requested' && <RequestActions key={reservation.id} {...props} />}
-      {reservation.state === 'confirmed' && <StayActions key={reservation.id} {...props} />}
+      {reservation.state === 'confirmed' && !isBlockedByRetirement && <StayActions key={reservation.id} {...props} />}
       <ReservationOrigin {...props} />
     </Card>
   );

@@ -18,7 +18,7 @@ export function ReservationOrigin({ reservation, item, onLeave }: ActionsProps) 
   const lines = [
     wasRequested && `Asked by ${requester}${asked ? ` for ${asked.name}` : ''}`,
     decidedBy && `${decision} by ${decider}`,
-    partyIds.length > 1 && `Together with ${counted(partyIds.length - 1, 'other')}`,
+    partyIds.length > 1 && `Booked with ${counted(partyIds.length - 1, 'other')}`,
   ];
   return (
     <Inline style={{ borderTopWidth: 1, borderColor: usePalette().line, paddingTop: SPACE.medium }}>

@@ -1,5 +1,5 @@
 import { shortName, type Client } from '@/domain/records/people';
-import type { InventoryItem } from '@/domain/records/shelter';
+import type { InventoryItem, ReservationState } from '@/domain/records/shelter';
 import type { ActionName } from './actions';
 
 const DOING: Record<ActionName, (who: string, where: string) => string> = {
@@ -21,6 +21,24 @@ const DOING: Record<ActionName, (who: string, where: string) => string> = {
 /** The start of a sentence: "Assigning Rosa to Harbor House". */
 export const describeAction = (name: ActionName, client: Client | undefined, item: InventoryItem | undefined) =>
   DOING[name](client ? shortName(client) : 'a client', item?.name ?? 'a shelter');
+
+const STATE_CHANGE_TEXT = {
+  confirmed: 'been approved',
+  declined: 'been declined',
+  cancelled: 'been cancelled',
+  expired: 'ended',
+};
+
+/** `resultState` is the reservation's state in the action's result, and `currentState` its live state if known. */
+export function describeLateResult(action: string, resultState?: ReservationState, currentState = resultState) {
+  if (currentState === 'requested')
+    return { title: 'The request was sent', detail: `${action} worked. Nothing is held yet.` };
+  if (!currentState || currentState === resultState) return { title: 'That went through', detail: `${action} worked.` };
+  return {
+    title: `The ${resultState === 'requested' ? 'request' : 'stay'} has ${STATE_CHANGE_TEXT[currentState]}`,
+    detail: `${action} went through before that.`,
+  };
+}
 
 /** "Rosa", "June and Earl", "Fatima and 3 others". */
 export function partyName(party: readonly Client[]) {

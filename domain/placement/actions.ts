@@ -13,6 +13,7 @@ const placing = z.object({
     .default([]),
 });
 const onReservation = z.object({ reservationId: id });
+const partyActionInput = onReservation.extend({ wholeParty: z.boolean().default(false) });
 const onCapacity = z.object({ inventoryId: id, change: capacityChange });
 
 /** Each is a callable of this name, which also takes `environmentId` and `actionId`. */
@@ -24,12 +25,9 @@ export const ACTIONS = {
   declineReservation: onReservation.extend({ reason: text(LIMITS.reason).default('') }),
   cancelReservation: onReservation,
   extendReservation: onReservation,
-  releaseReservation: onReservation.extend({
-    reason: z.enum(RELEASE_REASONS).default('left'),
-    wholeParty: z.boolean().default(false),
-  }),
+  releaseReservation: partyActionInput.extend({ reason: z.enum(RELEASE_REASONS).default('left') }),
   markArrival: onReservation.extend({ arrived: z.boolean().default(true) }),
-  moveReservation: onReservation.extend({ inventoryId: id }),
+  moveReservation: partyActionInput.extend({ inventoryId: id }),
   setLastNight: onReservation.extend({ endDate: day }),
   /** `rev` is the revision that the editor opened, or null to add an item under a new id. */
   saveInventory: z.object({ inventoryId: id, rev: z.int().nullable(), fields: inventoryFields.partial() }),

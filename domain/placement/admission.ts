@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { range, uniq } from 'es-toolkit';
 import { availability, firstFullNight } from '@/domain/inventory/capacity';
 import type { InventoryItem, Reservation } from '@/domain/records/shelter';
 import { isOpenState } from '@/domain/stays';
@@ -70,6 +70,16 @@ export function openReservation(ledger: Ledger, id: string, fields: Partial<Rese
   return post(ledger, null, toRecord('reservations', id, { ...fields, ...stamps }));
 }
 
+/** The id of the reservation at `index` among those that one action creates. */
+export function getReservationId({ actionId }: Act, index: number) {
+  return index === 0 ? actionId : `${actionId}-${index}`;
+}
+
+/** The `partyIds` of those reservations. Empty when `partySize` is 1. */
+export function getPartyIds(act: Act, partySize: number) {
+  return partySize > 1 ? range(partySize).map((index) => getReservationId(act, index)) : [];
+}
+
 /** Assign or Request: one reservation for each person, all or none. Returns the first one's id. */
 export function place(ledger: Ledger, input: Parsed<'assignReservation'>, act: Act, state: 'confirmed' | 'requested') {
   const clientIds = uniq([input.clientId, ...input.companionIds]);
@@ -79,14 +89,15 @@ export function place(ledger: Ledger, input: Parsed<'assignReservation'>, act: A
   // Only what is written is guarded, and a request must not slip in as a shelter turns confidential.
   else changeItem(ledger, itemOf(ledger, item.id), {});
 
-  const idOf = (index: number) => (index === 0 ? act.actionId : `${act.actionId}-${index}`);
   const shared = {
     ...forTonight(ledger, item),
     ...(state === 'confirmed' ? decidedBy(ledger, act) : { wasRequested: true }),
     state,
     requestedBy: act.userId,
-    partyIds: clientIds.length > 1 ? clientIds.map((_, index) => idOf(index)) : [],
+    partyIds: getPartyIds(act, clientIds.length),
   };
-  clientIds.forEach((clientId, index) => openReservation(ledger, idOf(index), { ...shared, clientId }));
-  return idOf(0);
+  clientIds.forEach((clientId, index) =>
+    openReservation(ledger, getReservationId(act, index), { ...shared, clientId }),
+  );
+  return getReservationId(act, 0);
 }

@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit';
 import { planExtension } from '@/domain/inventory/capacity';
 import { LIMITS } from '@/domain/limits';
 import { daysBetween, laterOf } from '@/domain/local-time';
@@ -7,6 +8,8 @@ import {
   admittingItem,
   decidedBy,
   forTonight,
+  getPartyIds,
+  getReservationId,
   openReservation,
   place,
   requireNights,
@@ -39,6 +42,13 @@ function inState(ledger: Ledger, id: string, state: 'requested' | 'confirmed') {
 function liveStay(ledger: Ledger, id: string) {
   const stay = inState(ledger, id, 'confirmed');
   return isLapsed(ledger, stay) ? refuse('wrong-state', ALREADY.expired, { state: 'expired' }) : stay;
+}
+
+/** Extending a lapsed stay counts as a new admission, so its item must still be reservable. */
+function getExtendableStay(ledger: Ledger, id: string) {
+  const stay = inState(ledger, id, 'confirmed');
+  if (isLapsed(ledger, stay)) admittingItem(ledger, stay.inventoryId);
+  return stay;
 }
 
 /** This reservation and those made with it that still stand as it does. */
@@ -84,7 +94,7 @@ export const RESERVATION_RULES: Rules<Exclude<ActionName, 'saveInventory' | `${s
   },
 
   extendReservation(ledger, { reservationId }) {
-    const stay = inState(ledger, reservationId, 'confirmed');
+    const stay = getExtendableStay(ledger, reservationId);
     const { outcome, endDate } = planExtension(itemOf(ledger, stay.inventoryId), stay, ledger.now, ledger.timezone);
     if (outcome === 'no-space') refuse('no-space', NO_SPACE, { endDate });
     amend(ledger, stay, { endDate });
@@ -107,23 +117,26 @@ export const RESERVATION_RULES: Rules<Exclude<ActionName, 'saveInventory' | `${s
     return { verb: arrived ? 'marked arrival' : 'undid arrival', reservationId };
   },
 
-  moveReservation(ledger, { reservationId, inventoryId }, act) {
+  moveReservation(ledger, { reservationId, inventoryId, wholeParty }, act) {
     const stay = liveStay(ledger, reservationId);
     const item = admittingItem(ledger, inventoryId);
     if (item.id === stay.inventoryId) refuse('invalid', `This stay is already at ${item.name}`);
     const tonight = forTonight(ledger, item);
-    const endDate = laterOf(tonight.endDate, stay.endDate);
-    requireUnits(ledger, item.id, 1);
-    requireNights(ledger, item, tonight.endDate, endDate);
-    close(ledger, [stay], { state: 'cancelled', releaseReason: 'moved' });
-    const { clientId, requestedBy } = stay;
-    const moved = { ...tonight, ...decidedBy(ledger, act), clientId, requestedBy, endDate, movedFromId: stay.id };
-    openReservation(ledger, act.actionId, { ...moved, state: 'confirmed' });
+    const stays = uniqBy([stay, ...(wholeParty ? partyOf(ledger, stay) : [])], ({ id }) => id);
+    const partyIds = getPartyIds(act, stays.length);
+    requireUnits(ledger, item.id, stays.length);
+    close(ledger, stays, { state: 'cancelled', releaseReason: 'moved' });
+    stays.forEach(({ id: movedFromId, clientId, requestedBy, endDate: previousEndDate }, index) => {
+      const endDate = laterOf(tonight.endDate, previousEndDate);
+      requireNights(ledger, itemOf(ledger, item.id), tonight.endDate, endDate);
+      const moved = { ...tonight, ...decidedBy(ledger, act), clientId, requestedBy, endDate, movedFromId, partyIds };
+      openReservation(ledger, getReservationId(act, index), { ...moved, state: 'confirmed' });
+    });
     return { verb: 'moved client', reservationId: act.actionId };
   },
 
   setLastNight(ledger, { reservationId, endDate }) {
-    const stay = inState(ledger, reservationId, 'confirmed');
+    const stay = getExtendableStay(ledger, reservationId);
     const item = itemOf(ledger, stay.inventoryId);
     const nights = daysBetween(laterOf(tonightAt(ledger, item), stay.startDate), endDate) + 1;
     if (nights < 1) refuse('invalid', 'That night has passed. Choose tonight or later');

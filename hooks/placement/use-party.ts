@@ -11,13 +11,15 @@ export function useClients(ids: readonly string[]) {
   return useSyncExternalStore(clients.subscribe, () => pick(clients));
 }
 
-/** The others whom an answer to this request also places. */
-export function useCompanionIds(request: Reservation | undefined) {
+/** The client ids of the other reservations in `reservation.partyIds` that have the same `state`. */
+export function useCompanionIds(reservation: Reservation | undefined) {
   const { reservations } = useWorkspace().store;
   const pick = useShallow((table: Store['reservations']) =>
-    (request?.partyIds ?? [])
+    (reservation?.partyIds ?? [])
       .map(table.get)
-      .flatMap((other) => (other?.state === 'requested' && other.id !== request?.id ? other.clientId : [])),
+      .flatMap((other) =>
+        other && other.state === reservation?.state && other.id !== reservation.id ? other.clientId : [],
+      ),
   );
   return useSyncExternalStore(reservations.subscribe, () => pick(reservations));
 }

@@ -29,10 +29,9 @@ export function usePlacing(clientId: string, party: readonly Client[], changing:
 
   function send(offer: Offer) {
     const inventoryId = offer.id;
-    if (changing) {
-      const action = changing.state === 'requested' ? 'approveReservation' : 'moveReservation';
-      return act(action, { reservationId: changing.id, inventoryId });
-    }
+    if (changing?.state === 'requested') return act('approveReservation', { reservationId: changing.id, inventoryId });
+    if (changing)
+      return act('moveReservation', { reservationId: changing.id, inventoryId, wholeParty: party.length > 1 });
     const companionIds = party.map(({ id }) => id).filter((id) => id !== clientId);
     return act(assigns(offer) ? 'assignReservation' : 'requestReservation', { clientId, inventoryId, companionIds });
   }

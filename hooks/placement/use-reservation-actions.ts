@@ -14,7 +14,7 @@ export function useReservationActions(reservation: Reservation, item: InventoryI
   const { act, busy, refusal } = useAction();
   const toast = useToast();
   const format = useFormat();
-  const companionIds = useCompanionIds(reservation);
+  const companionIds = useCompanionIds(reservation.state === 'requested' ? reservation : undefined);
   const who = partyName(useClients([reservation.clientId, ...companionIds]));
   const reservationId = reservation.id;
   const until = ({ endDate = reservation.endDate }: ActionResult) => untilWords(endDate, item, format);

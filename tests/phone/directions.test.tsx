@@ -14,7 +14,7 @@ jest.mock('expo-constants', () => ({
 }));
 
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
-const reads = async (text) => expect(await screen.findByText(text, {}, { timeout: 20_000 })).toBeOnTheScreen();
+const reads = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const dashes = () => screen.UNSAFE_getAllByType('Polyline').map(({ props }) => Boolean(props.lineDashPattern));
 
 afterEach(gps.reset);

@@ -37,7 +37,7 @@ test('a newer version can be put off; a required one blocks the app, keeps unsen
   expect(screen.getByText(/The store did not open/)).toBeOnTheScreen();
 
   await press('Log out');
-  await screen.findByRole('button', { name: 'Sign in' }, { timeout: 20_000 });
+  await screen.findByRole('button', { name: 'Sign in' });
   expect(JSON.stringify(await workspace.unsent.vault.values(''))).toContain('Cold');
 });
 
@@ -69,7 +69,7 @@ test('a screen that crashes is reported without its data, and leads back to the 
   expect(JSON.stringify(reports)).not.toContain('Rosa');
 
   await press('Back to the map');
-  expect(await screen.findByRole('tab', { name: 'Map' }, { timeout: 20_000 })).toBeSelected();
+  expect(await screen.findByRole('tab', { name: 'Map' })).toBeSelected();
   quiet.mockRestore();
 });
 

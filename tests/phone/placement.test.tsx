@@ -123,7 +123,7 @@ test('the requester sees an answer on any screen, and again at each launch until
   screen.unmount();
   await openApp(phone);
   await sees('Declined for Hector');
-  fireEvent.press(await screen.findByRole('button', { name: 'Got it', disabled: false }, { timeout: 30_000 }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Got it', disabled: false }));
 
   screen.unmount();
   await openApp(phone);

@@ -8,7 +8,7 @@ import { openApp } from './support/open-app';
 
 const { worker, coordinator } = LOGINS;
 const press = async (name, scope = screen) => fireEventAsync.press(await scope.findByRole('button', { name }));
-const sees = async (text) => expect(await screen.findByText(text, {}, { timeout: 10_000 })).toBeOnTheScreen();
+const sees = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const card = (name) => within(screen.getByLabelText(name));
 
 /** One shelter, and Ann and Bob, each put through `action` there. */
@@ -39,7 +39,7 @@ test.each([
   region.act(coordinator, new Date(), next, { reservationId: region.all('reservations')[0].id });
   await sync();
   expect(screen.getByRole('button', { name })).toBeDisabled();
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }, { timeout: 10_000 }));
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
   await sees(said);
 });
 
@@ -83,6 +83,13 @@ test('Log out asks first, even online with nothing unsent', async () => {
   await sees(/^Everything has been sent/);
   await press('Stay signed in');
   expect(session.state.getState().workspace).not.toBeNull();
+});
+
+test('the Log out dialog reports the count of unsaved drafts', async () => {
+  const { workspace } = await open('dashboard');
+  workspace.drafts.set('note/ann', { body: 'Unfinished note' });
+  await press('Log out');
+  await sees(/^Your team cannot see 1 unsaved draft/);
 });
 
 test('Log out does not claim that all is sent while an action has no answer', async () => {

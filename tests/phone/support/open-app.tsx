@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, configure, render, screen } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
 import { inMemoryPersistence } from 'firebase/auth';
 import { Linking } from 'react-native';
@@ -15,6 +15,9 @@ import { createSession } from '@/services/account/session';
 import { Unreachable } from '@/services/failures';
 import { openWorkspace } from '@/services/workspace';
 import { memoryDevice } from '@/tests/support/memory-device';
+
+// Rendering the whole app under CPU load exceeds the default `asyncUtilTimeout` of 1,000 ms.
+configure({ asyncUtilTimeout: 30_000 });
 
 const opened = [];
 afterEach(() => act(() => Promise.all(opened.splice(0).map((workspace) => workspace.close()))));
@@ -71,7 +74,7 @@ export async function openApp({
   session.state.setState({ workspace });
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`roofward://${at}`);
   render(<Root session={session} />);
-  await screen.findAllByRole(/tab|button/, {}, { timeout: 30_000 });
+  await screen.findAllByRole(/tab|button/);
   // The tab navigator settles on a short timer.
   await act(() => delay(100));
   return {

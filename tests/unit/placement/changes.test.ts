@@ -96,3 +96,52 @@ test('a confidential shelter keeps no address, and one with clients on record ca
     refusal(() => act(EVENING, 'saveInventory', { ...editing({ confidential: true }), inventoryId: 'other' })).reason,
   ).toBe('invalid');
 });
+
+describe('moveReservation with wholeParty', () => {
+  function assignCouple() {
+    const desk = openDesk();
+    const stay = desk.assign(EVENING, 'a', { companionIds: ['b'] });
+    const moveParty = () => desk.act(EVENING, 'moveReservation', { ...stay, inventoryId: 'other', wholeParty: true });
+    return { ...desk, stay, moveParty };
+  }
+
+  test('transfers one unit for each member', () => {
+    const { moveParty, units } = assignCouple();
+    moveParty();
+    expect(units(EVENING).free).toBe(2);
+    expect(units(EVENING, 'other').free).toBe(0);
+  });
+
+  test('links the new reservations through partyIds', () => {
+    const { moveParty, read } = assignCouple();
+    const { partyIds } = read(moveParty());
+    expect(partyIds.map((reservationId) => read({ reservationId }).clientId)).toEqual(['a', 'b']);
+  });
+
+  test('is refused if a later night has capacity for only one member', () => {
+    const { act, moveParty, read, refusal, stay } = assignCouple();
+    for (const reservationId of read(stay).partyIds)
+      act(EVENING, 'setLastNight', { reservationId, endDate: dateOf('Tue') });
+    act(EVENING, 'addCapacityChange', change('Tue', 'Tue', -1, 'other'));
+    expect(refusal(moveParty)).toMatchObject({ reason: 'no-space', fullNight: dateOf('Tue') });
+  });
+});
+
+describe.each(['extendReservation', 'setLastNight'])('%s at a retired shelter', (action) => {
+  function assignAndRetire() {
+    const desk = openDesk();
+    const input = { ...desk.assign(EVENING, 'a'), endDate: dateOf('Tue') };
+    desk.act(EVENING, 'saveInventory', editing({ reservable: false }));
+    return { ...desk, input };
+  }
+
+  test('succeeds before check-out', () => {
+    const { act, input } = assignAndRetire();
+    expect(act('Tue 09:00', action, input).endDate).toBe(dateOf('Tue'));
+  });
+
+  test('is refused after check-out', () => {
+    const { act, input, refusal } = assignAndRetire();
+    expect(refusal(() => act('Tue 11:05', action, input)).reason).toBe('not-reservable');
+  });
+});
