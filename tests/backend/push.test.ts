@@ -45,9 +45,9 @@ beforeEach(async () => {
   for (const { id } of Object.values(TEAM)) await db.doc(`users/${id}`).update({ pushToken: `ios:${id}` });
   await clearPushes();
 });
-afterEach(() => {
+afterEach(async () => {
   jest.restoreAllMocks();
-  closePhones();
+  await closePhones();
 });
 afterAll(unlistRegion);
 
