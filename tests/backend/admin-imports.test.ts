@@ -176,6 +176,17 @@ describe('in a region with one bed taken', () => {
     });
   });
 
+  test('inventory: a new shelter with the phone number of an omitted one is refused without --yes', async () => {
+    await importing('inventory', 'Name,Beds,Address,Phone', 'Pier Hall,48,3 Pier St,(541) 555-0142');
+    const { json } = await importing('inventory', 'Name,Beds,Address,Phone', 'Beacon,48,9 Elm St,+1 541 555 0142');
+    expect(json.problems).toEqual([{ row: 2, message: expect.stringMatching('leaves out “Pier Hall”') }]);
+  });
+
+  test('inventory: the count of items without a position is printed', async () => {
+    const { err } = await importing('inventory', 'Name,Beds,Latitude,Longitude', 'Annex,6,44,-123', 'Pier Hall,48,,');
+    expect(err).toMatch('no directions, for 1 item.');
+  });
+
   describe('inventory: reimporting a retired shelter', () => {
     beforeEach(() => db.doc('inventory/quay').update({ reservable: false, address: '1 Quay St' }));
 

@@ -3,8 +3,8 @@ import { idFrom } from '@/admin/imports/matching';
 import { quoted } from '@/admin/table/cells';
 import type { InventoryFields, InventoryItem } from '@/domain/records/shelter';
 import { Refusal } from '@/domain/refusal';
+import { isSameAddress } from './address';
 import type { Shelter } from './namesakes';
-import { getPrefixKey } from './prefix-key';
 
 /** One row's write. `stored` is the item that it updates, and is undefined for an insert. */
 export interface Upsert {
@@ -55,7 +55,7 @@ export function matchShelters(shelters: Shelter[], storedItems: InventoryItem[])
     const candidates = (nameMatches ?? []).filter((item) => !idsInFile.has(item.id));
     if (candidates.length === 0) return id;
 
-    const addressMatches = candidates.filter((item) => address && getPrefixKey(item.address) === getPrefixKey(address));
+    const addressMatches = candidates.filter((item) => address && item.address && isSameAddress(address, item.address));
     const idMatches = candidates.filter((item) => areIdsCompatible(id, item.id));
     const [firstMatch, secondMatch] = addressMatches.length === 1 ? addressMatches : idMatches;
     if (secondMatch)

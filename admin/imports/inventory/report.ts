@@ -26,14 +26,20 @@ interface ImportReport {
   retiredItems: InventoryItem[];
   /** Reservable, and not in the file. */
   omittedItems: InventoryItem[];
+  /** Imported items with no `position`, excluding confidential ones. */
+  noPositionCount: number;
 }
 
-export function printImportReport({ updates, retiredItems, omittedItems }: ImportReport) {
+export function printImportReport({ updates, retiredItems, omittedItems, noPositionCount }: ImportReport) {
   const rows = updates.map(({ before, fields }) => [
     String(fields.name ?? before.name),
     formatChangedFields({ ...before }, fields),
   ]);
   if (rows.length > 0) say(`Changed:\n${columns(rows)}`);
+  if (noPositionCount > 0)
+    say(
+      `No position, and so no directions, for ${counted(noPositionCount, 'item')}. Add latitude and longitude, or set it in the app.`,
+    );
   if (retiredItems.length > 0)
     say(`Still retired: ${formatNames(retiredItems)}. A coordinator can bring any back, in the app.`);
   if (omittedItems.length > 0)

@@ -55,7 +55,10 @@ export async function storeInventory(
   shelters: Shelter[],
   requireConfirmation: RequireConfirmation,
 ) {
-  const storedItems = await readAll('inventory', db.collection('inventory').select('name', 'address', 'reservable'));
+  const storedItems = await readAll(
+    'inventory',
+    db.collection('inventory').select('name', 'address', 'phone', 'reservable'),
+  );
   const upserts = matchShelters(shelters, storedItems);
   const omittedItems = differenceBy(storedItems, upserts, ({ id }) => id).filter(({ reservable }) => reservable);
   requireConfirmation(findMatchWarnings(upserts, omittedItems));
@@ -65,6 +68,7 @@ export async function storeInventory(
     upserts.map(({ id }) => `inventory/${id}`),
   );
 
+  const savedItems = results.map(({ before, fields }) => ({ ...before, ...fields }));
   printImportReport({
     updates: results.flatMap(({ status, before, fields }) =>
       before && status === 'updated' ? [{ before, fields }] : [],
@@ -73,6 +77,7 @@ export async function storeInventory(
       stored && !stored.reservable && fields.reservable ? [stored] : [],
     ),
     omittedItems,
+    noPositionCount: savedItems.filter(({ confidential, position }) => !confidential && !position).length,
   });
   return results.map(({ status }) => status);
 }

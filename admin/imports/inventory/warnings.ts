@@ -1,13 +1,36 @@
-import { quoted } from '@/admin/table/cells';
+import { keyOf, quoted } from '@/admin/table/cells';
 import type { Problem } from '@/admin/table/table';
 import type { InventoryItem } from '@/domain/records/shelter';
+import { isSameAddress } from './address';
 import type { Upsert } from './match';
-import { getPrefixKey } from './prefix-key';
 import { formatNames } from './report';
+
+/** "the" and compass directions, written in full or abbreviated. */
+const STOP_WORD = /^(the|[ns]?[ew]?|(north|south)?(east|west)?)$/;
+const PREFIX_WORD_COUNT = 2;
+
+/** A comparison key from the first significant words of `text`: equal for "12 Adams Place" and "12 Adams Pl NE". */
+function getPrefixKey(text: string | null | undefined) {
+  return (text ?? '')
+    .split(' ')
+    .map(keyOf)
+    .filter((word) => !STOP_WORD.test(word))
+    .slice(0, PREFIX_WORD_COUNT)
+    .join(' ');
+}
+
+/** The last 10 digits of `phone`, so that formatting and a country code do not affect a comparison. */
+function getPhoneKey(phone: string | null | undefined) {
+  return (phone ?? '').replace(/\D/g, '').slice(-10);
+}
 
 export function hasAddressChanged({ stored, fields }: Upsert) {
   if (!stored?.address || !fields.address) return false;
-  return getPrefixKey(stored.address) !== getPrefixKey(fields.address);
+  return !isSameAddress(stored.address, fields.address);
+}
+
+function getSimilarityKeys({ name, address, phone }: Upsert['fields']) {
+  return [getPrefixKey(name), getPrefixKey(address), getPhoneKey(phone)].filter((key) => key !== '');
 }
 
 /**
@@ -15,21 +38,16 @@ export function hasAddressChanged({ stored, fields }: Upsert) {
  * may be one of `omittedItems` under a new name, which would duplicate its capacity.
  */
 export function findMatchWarnings(upserts: Upsert[], omittedItems: InventoryItem[]): Problem[] {
-  const omittedByPrefix = new Map<string, InventoryItem>();
-  for (const item of omittedItems) {
-    omittedByPrefix.set(getPrefixKey(item.name), item);
-    omittedByPrefix.set(getPrefixKey(item.address), item);
-  }
-  omittedByPrefix.delete('');
+  const omittedByKey = new Map(omittedItems.flatMap((item) => getSimilarityKeys(item).map((key) => [key, item])));
   const omittedWithoutAddress = omittedItems.filter(({ address }) => !address);
   const coversMostItems = upserts.filter(({ stored }) => stored).length > omittedItems.length;
 
-  function findRenameCandidates({ name, address }: Upsert['fields']) {
-    const prefixMatch = omittedByPrefix.get(getPrefixKey(name)) ?? omittedByPrefix.get(getPrefixKey(address));
-    if (prefixMatch) return [prefixMatch];
+  function findRenameCandidates(fields: Upsert['fields']) {
+    const [similarItem] = getSimilarityKeys(fields).flatMap((key) => omittedByKey.get(key) ?? []);
+    if (similarItem) return [similarItem];
     if (!coversMostItems) return [];
     // In a near-complete list, only two different addresses rule out a rename.
-    return address ? omittedWithoutAddress : omittedItems;
+    return fields.address ? omittedWithoutAddress : omittedItems;
   }
 
   function getWarning(upsert: Upsert) {
