@@ -52,7 +52,7 @@ export async function openWorkspace(backend: Backend, device: Device, signedIn: 
   const overlay = createOverlay(store, replica, { userId, environmentId: environment.id });
   const outbox = new Outbox(unsent.vault, store, overlay, clock.now);
   const parts = { server, connection, replica, store };
-  const watcher = createWatcher(parts);
+  const watcher = createWatcher(parts, recordSyncTimes);
   const mirrors = Object.fromEntries(MIRRORED.map((kind) => [kind, createMirror(kind, parts)])) as Record<
     MirroredKind,
     Mirror
@@ -75,8 +75,11 @@ export async function openWorkspace(backend: Backend, device: Device, signedIn: 
     readEnvironment(backend, environment.id).then((fresh) => fresh && account.setState({ environment: fresh }), noop);
   }
 
-  function noteCurrent() {
-    if (connection.isOnline() && mirrors.inventory.freshness.getState() === 'live') replica.markCurrent(clock.now());
+  function recordSyncTimes() {
+    if (!connection.isOnline()) return;
+    const now = clock.now();
+    if (mirrors.inventory.freshness.getState() === 'live') replica.markCurrent(now);
+    replica.setQuerySyncTimes(watcher.getLiveQueryKeys(), now);
   }
 
   replica.onErased((erased) => {
@@ -114,8 +117,8 @@ export async function openWorkspace(backend: Backend, device: Device, signedIn: 
         watcher.watch(query);
       // A new role, or being disabled, shows here first.
       closers.push(onSnapshot(doc(server.live, 'users', userId), connection.check, connection.check));
-      mirrors.inventory.freshness.subscribe(noteCurrent);
-      clock.minute.subscribe(noteCurrent);
+      mirrors.inventory.freshness.subscribe(recordSyncTimes);
+      clock.minute.subscribe(recordSyncTimes);
       clock.minute.subscribe(() => connection.isOnline() && checkGuesses(parts));
       void connection.check();
       catchUp();

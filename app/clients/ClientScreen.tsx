@@ -15,6 +15,7 @@ import { Segments } from '@/components/ui/Segments';
 import type { ClientTab, ScreenProps } from '@/constants/routes';
 import { ListScrollContext } from '@/context/list-scroll';
 import { shortName } from '@/domain/records/people';
+import { QUERIES } from '@/domain/sync/queries';
 import { useKeptHistory } from '@/hooks/clients/use-kept-history';
 import { usePlacements } from '@/hooks/placement/use-placements';
 import { useGo } from '@/hooks/use-go';
@@ -26,6 +27,13 @@ const TABS: Record<ClientTab, ComponentType<TabProps>> = {
   services: ServicesTab,
   encounters: EncountersTab,
   placements: PlacementsTab,
+};
+const TAB_QUERIES = {
+  notes: QUERIES.notesOf,
+  assessments: QUERIES.assessmentsOf,
+  services: QUERIES.servicesOf,
+  encounters: QUERIES.encountersOf,
+  placements: QUERIES.placementsOf,
 };
 const OPTIONS = (Object.keys(TABS) as ClientTab[]).map((value) => ({ value, label: upperFirst(value) }));
 /** Scrolled this far, the header's name is out of sight, and the top bar says whose record this is. */
@@ -46,6 +54,7 @@ export function ClientScreen({ route: { params }, navigation }: ScreenProps<'Cli
     <Screen
       title={scrolledTab ? shortName(client) : undefined}
       scrolls={false}
+      query={TAB_QUERIES[open](client.id)}
       actions={<ProfileActions client={client} />}
       footer={
         !placed && (

@@ -29,6 +29,7 @@ export function ArrivalsScreen() {
       title="Due to arrive"
       subtitle={dotted(overdue > 0 && `${overdue} overdue`, coming > 0 && `${coming} on the way`)}
       scrolls={false}
+      query={QUERIES.dueToArrive()}
     >
       <List
         header={<RosterSearch roster={roster} />}

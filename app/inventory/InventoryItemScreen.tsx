@@ -12,6 +12,7 @@ import type { ScreenProps } from '@/constants/routes';
 import { describeState } from '@/domain/hours';
 import { availability } from '@/domain/inventory/capacity';
 import { describeSpace } from '@/domain/inventory/overview';
+import { QUERIES } from '@/domain/sync/queries';
 import { useAccount } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
@@ -37,6 +38,7 @@ export function InventoryItemScreen({ route: { params } }: ScreenProps<'Inventor
       title={item.name}
       subtitle={item.reservable ? `${standing} · ${state}` : 'Not taking reservations'}
       scrolls={item.confidential}
+      query={item.confidential ? undefined : QUERIES.rosterOf(item.id)}
       footer={canAssign && (item.reservable ? changeCapacity : <Retirement item={item} />)}
     >
       {item.confidential ? (

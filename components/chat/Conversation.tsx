@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import type { FlatList } from 'react-native';
 import { Screen } from '@/components/ui/Screen';
+import { QUERIES } from '@/domain/sync/queries';
 import { Composer } from './Composer';
 import { Thread } from './Thread';
 
@@ -15,7 +16,12 @@ export function Conversation({ channel, ...heading }: Props) {
   const thread = useRef<FlatList>(null);
   const showNewest = () => thread.current?.scrollToOffset({ offset: 0, animated: false });
   return (
-    <Screen {...heading} scrolls={false} footer={<Composer key={channel} channel={channel} onSent={showNewest} />}>
+    <Screen
+      {...heading}
+      scrolls={false}
+      query={QUERIES.messagesIn(channel)}
+      footer={<Composer key={channel} channel={channel} onSent={showNewest} />}
+    >
       <Thread ref={thread} channel={channel} />
     </Screen>
   );

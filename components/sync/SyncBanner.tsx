@@ -2,17 +2,18 @@ import { NavigationRouteContext } from '@react-navigation/native';
 import { useContext } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { counted, dotted } from '@/domain/format';
+import type { Query } from '@/domain/sync/queries';
 import { useAsOf } from '@/hooks/use-as-of';
 import { useGo } from '@/hooks/use-go';
 import { useOnline } from '@/hooks/use-online';
 import { useOutbox } from '@/hooks/use-outbox';
 
 /** Says that the phone is offline, or that something could not be sent. Otherwise it draws nothing. */
-export function SyncBanner() {
+export function SyncBanner({ query }: { query?: Query }) {
   const go = useGo();
   const online = useOnline();
   const entries = useOutbox();
-  const asOf = useAsOf();
+  const asOf = useAsOf(query && [query]);
   const stuck = entries.filter(({ state }) => state !== 'waiting').length;
   const isThere = useContext(NavigationRouteContext)?.name === 'Unsent';
   const openUnsent = isThere ? undefined : () => go.to('Unsent');

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { SIZE, SPACE } from '@/constants/theme';
+import type { Query } from '@/domain/sync/queries';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import { useGo } from '@/hooks/use-go';
 import { usePalette } from '@/hooks/use-palette';
@@ -21,10 +22,12 @@ interface Props {
   footer?: ReactNode;
   /** False when the content scrolls itself, as a List does. It then gets no gutter. */
   scrolls?: boolean;
+  /** The query whose results the screen lists. The offline banner shows this query's sync time. */
+  query?: Query;
   children: ReactNode;
 }
 
-export function Screen({ title, subtitle, tab, actions, footer, scrolls = true, children }: Props) {
+export function Screen({ title, subtitle, tab, actions, footer, scrolls = true, query, children }: Props) {
   const go = useGo();
   const palette = usePalette();
   const clearance = useBottomClearance();
@@ -49,7 +52,7 @@ export function Screen({ title, subtitle, tab, actions, footer, scrolls = true, 
             {actions}
           </Inline>
         )}
-        <SyncBanner />
+        <SyncBanner query={query} />
       </Stack>
       {scrolls ? (
         <ScrollView

@@ -42,6 +42,11 @@ export const QUERIES = {
 
 export const byId = <K extends Kind>(kind: K, id: string) => all(kind, { id } as Partial<Records[K]>);
 
+/** Identifies a query regardless of its page size: "notes/clientId/rosa". */
+export function getQueryKey({ kind, where }: Query) {
+  return [kind, ...Object.entries(where).flat()].join('/');
+}
+
 /** The records that a query matches, in its order. */
 export function answer<T extends { id: string }>({ where, newest }: Query, records: readonly T[]): T[] {
   const conditions = Object.entries(where);

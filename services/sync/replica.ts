@@ -12,6 +12,7 @@ import { CACHED, MIRRORED, tableOf, type MirroredKind, type Store } from './stor
 
 const PROGRESS = 'replica/progress';
 const CACHED_PER_KIND = 4_000;
+const MAX_QUERY_SYNC_TIMES = 500;
 
 export interface Progress {
   /** The latest `updatedAt` that the replica is known to be complete to. */
@@ -24,6 +25,8 @@ interface ReplicaState {
   progress: Partial<Record<MirroredKind, Progress>>;
   /** When the bed counts were last known to be current. */
   currentAt: number | null;
+  /** When each query's cached results were last known to be current, by `getQueryKey`. */
+  querySyncTimes: Record<string, number>;
 }
 
 const revOf = (record?: Stored) => (record as Partial<Owned> | undefined)?.rev ?? 0;
@@ -34,6 +37,7 @@ export class Replica {
     loaded: false,
     progress: {},
     currentAt: null,
+    querySyncTimes: {},
   }));
   readonly loaded: Promise<void>;
   private readonly shards = new Map<Kind, Shards<Stored>>();
@@ -54,7 +58,8 @@ export class Replica {
   }
 
   private async load() {
-    const { progress = {}, currentAt = null } = (await readJson<ReplicaState>(this.files, PROGRESS)) ?? {};
+    const savedState = await readJson<ReplicaState>(this.files, PROGRESS);
+    const { progress = {}, currentAt = null, querySyncTimes = {} } = savedState ?? {};
     const loadKind = async (kind: Kind, keep: number) => {
       const shards = new Shards(this.files, `replica/${kind}`);
       const { records, whole } = await shards.load(keep);
@@ -68,7 +73,7 @@ export class Replica {
       ...MIRRORED.map((kind) => loadKind(kind, Infinity)),
       ...CACHED.map((kind) => loadKind(kind, CACHED_PER_KIND)),
     ]);
-    this.state.setState({ loaded: true, progress, currentAt });
+    this.state.setState({ loaded: true, progress, currentAt, querySyncTimes });
   }
 
   private write(kind: Kind, records: Stored[], removedIds: string[] = []) {
@@ -150,6 +155,15 @@ export class Replica {
     this.saveSoon();
   }
 
+  /** Records `syncTime` for each of `queryKeys`, and evicts the oldest entries past MAX_QUERY_SYNC_TIMES. */
+  setQuerySyncTimes(queryKeys: string[], syncTime: number) {
+    const syncTimes = { ...this.state.getState().querySyncTimes };
+    for (const queryKey of queryKeys) syncTimes[queryKey] = syncTime;
+    const newestFirst = Object.entries(syncTimes).sort(([, left], [, right]) => right - left);
+    this.state.setState({ querySyncTimes: Object.fromEntries(newestFirst.slice(0, MAX_QUERY_SYNC_TIMES)) });
+    this.saveSoon();
+  }
+
   private saveSoon() {
     // On a full disk the saved cursors stay put, so the next launch fetches the same changes again.
     if (!this.closed) this.timer ??= setTimeout(() => this.save().catch(noop), TIMINGS.replicaSave);
@@ -161,9 +175,9 @@ export class Replica {
     this.timer = undefined;
     return this.inTurn(async () => {
       await this.loaded;
-      const { progress, currentAt } = this.state.getState();
+      const { progress, currentAt, querySyncTimes } = this.state.getState();
       for (const kind of [...CACHED, ...MIRRORED]) await this.shards.get(kind)?.save(tableOf(this.store, kind).saved);
-      await writeJson(this.files, PROGRESS, { progress, currentAt });
+      await writeJson(this.files, PROGRESS, { progress, currentAt, querySyncTimes });
     });
   }
 

@@ -1,7 +1,7 @@
 import { collection, documentId, limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
 import { createStore } from 'zustand/vanilla';
 import type { Fields } from '@/domain/records';
-import { answer, PAGE_SIZE, type Query } from '@/domain/sync/queries';
+import { answer, getQueryKey, PAGE_SIZE, type Query } from '@/domain/sync/queries';
 import { listen, type Freshness } from './listen';
 import type { SyncParts } from './mirror';
 import { tableOf } from './store';
@@ -22,18 +22,27 @@ export interface WatchState {
 
 export const UNANSWERED: WatchState = { freshness: 'loading', hasMore: false };
 
-/** Feeds the replica from queries while something is looking at them. Equal queries share one listener. */
-export function createWatcher({ server, replica, store }: SyncParts) {
+/**
+ * Writes the results of subscribed queries to the replica. Equal queries share one listener.
+ * `onLive` is called each time that a listener's freshness changes to `live`.
+ */
+export function createWatcher({ server, replica, store }: SyncParts, onLive: () => void) {
   const watches = new Map<string, ReturnType<typeof open>>();
   let closed = false;
 
-  function open(wanted: Query, size: number) {
-    const { kind, newest } = wanted;
-    const watch = { users: 0, ids: new Set<string>(), state: createStore(() => UNANSWERED), stop: () => {} };
+  function open(querySpec: Query, size: number) {
+    const { kind, newest } = querySpec;
+    const watch = {
+      queryKey: getQueryKey(querySpec),
+      users: 0,
+      ids: new Set<string>(),
+      state: createStore(() => UNANSWERED),
+      stop: () => {},
+    };
 
     // A whole answer that lacks a cached match shows that the record has changed, as an answered request has.
     function evictStale() {
-      const matches = answer(wanted, [...tableOf(store, kind).saved.values()]).map(({ id }) => id);
+      const matches = answer(querySpec, [...tableOf(store, kind).saved.values()]).map(({ id }) => id);
       const current = [watch, ...watches.values()].filter(
         (other) => other === watch || other.state.getState().freshness === 'live',
       );
@@ -45,8 +54,12 @@ export function createWatcher({ server, replica, store }: SyncParts) {
 
     void replica.loaded.then(() => {
       if (watch.users === 0 || closed) return;
-      watch.stop = listen(kind, () => toFirestore(server.live, wanted, size), {
-        onFreshness: (freshness) => watch.state.setState({ freshness }),
+      watch.stop = listen(kind, () => toFirestore(server.live, querySpec, size), {
+        onFreshness(freshness) {
+          const previousFreshness = watch.state.getState().freshness;
+          watch.state.setState({ freshness });
+          if (freshness === 'live' && previousFreshness !== 'live') onLive();
+        },
         onRecords(records, { docs, metadata }) {
           watch.ids = new Set(docs.map(({ id }) => id));
           replica.receive(kind, records);
@@ -61,9 +74,9 @@ export function createWatcher({ server, replica, store }: SyncParts) {
 
   return {
     /** Returns the function that stops watching. Read the records from the store. */
-    watch(wanted: Query, size = PAGE_SIZE, onState: (state: WatchState) => void = () => {}) {
-      const key = JSON.stringify([wanted, size]);
-      const watch = watches.get(key) ?? open(wanted, size);
+    watch(querySpec: Query, size = PAGE_SIZE, onState: (state: WatchState) => void = () => {}) {
+      const key = JSON.stringify([querySpec, size]);
+      const watch = watches.get(key) ?? open(querySpec, size);
       watches.set(key, watch);
       watch.users++;
       onState(watch.state.getState());
@@ -74,6 +87,10 @@ export function createWatcher({ server, replica, store }: SyncParts) {
         watches.delete(key);
         watch.stop();
       };
+    },
+    getLiveQueryKeys() {
+      const liveWatches = [...watches.values()].filter(({ state }) => state.getState().freshness === 'live');
+      return liveWatches.map(({ queryKey }) => queryKey);
     },
     close() {
       closed = true;
