@@ -45,6 +45,11 @@ export type Routes = {
   Directions: Subject;
 };
 
+/** A route name and its params. */
+export type Destination = {
+  [Name in keyof Routes]: undefined extends Routes[Name] ? [Name, Routes[Name]?] : [Name, Routes[Name]];
+}[keyof Routes];
+
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
 export const SCREEN_OF = {

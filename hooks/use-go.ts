@@ -1,11 +1,7 @@
 import { NavigationContainerRefContext, StackActions, useNavigation } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit';
 import { useContext } from 'react';
-import { SCREEN_OF, type Routes } from '@/constants/routes';
-
-type Destination = {
-  [Name in keyof Routes]: undefined extends Routes[Name] ? [Name, Routes[Name]?] : [Name, Routes[Name]];
-}[keyof Routes];
+import { SCREEN_OF, type Destination } from '@/constants/routes';
 
 /** Typed navigation that also works from a sheet or a toast. */
 export function useGo() {

@@ -31,7 +31,7 @@ export async function openDrafts(vault: Vault) {
 
   return {
     get: <T>(key: string) => drafts.get(key) as T | undefined,
-    getCount: () => drafts.size,
+    getKeys: () => [...drafts.keys()],
     set(key: string, value: unknown) {
       drafts.set(key, value);
       touched.add(key);

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { StripButton } from '@/components/dashboard/StripButton';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { useSession, useWorkspace } from '@/context/session';
+import { useSession } from '@/context/session';
 import { counted } from '@/domain/format';
 import { useUnanswered } from '@/hooks/placement/use-attempts';
+import { useDraftKeys } from '@/hooks/use-draft-keys';
 import { useGo } from '@/hooks/use-go';
 import { useOutbox } from '@/hooks/use-outbox';
 import { useTask } from '@/hooks/use-task';
@@ -20,7 +21,7 @@ function Warning({ unsent, onLogOut, onClose }: WarningProps) {
   const go = useGo();
   const [discarding, setDiscarding] = useState(false);
   const unanswered = useUnanswered().length;
-  const draftCount = useWorkspace().drafts.getCount();
+  const draftCount = useDraftKeys().length;
   const changes = counted(unsent, 'change');
   const stay = <Button variant="plain" label="Stay signed in" onPress={onClose} />;
 
@@ -39,6 +40,7 @@ function Warning({ unsent, onLogOut, onClose }: WarningProps) {
     return (
       <Dialog icon="logout" title="Log out?" message={message} onDismiss={onClose}>
         <Button label="Log out now" onPress={onLogOut} />
+        {draftCount > 0 && <Button variant="outlined" label="See drafts" onPress={review} />}
         {stay}
       </Dialog>
     );
@@ -56,7 +58,7 @@ function Warning({ unsent, onLogOut, onClose }: WarningProps) {
     <Dialog
       icon="cloud-upload-outline"
       tone="waiting"
-      title={`${changes} not sent yet`}
+      title={`${changes}${draftCount > 0 ? ` and ${counted(draftCount, 'draft')}` : ''} not sent yet`}
       message="Your team cannot see this work. If you keep it, it stays locked on this phone until you sign in here again."
       onDismiss={onClose}
     >

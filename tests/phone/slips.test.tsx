@@ -87,9 +87,16 @@ test('Log out asks first, even online with nothing unsent', async () => {
 
 test('the Log out dialog reports the count of unsaved drafts', async () => {
   const { workspace } = await open('dashboard');
-  workspace.drafts.set('note/ann', { body: 'Unfinished note' });
+  workspace.drafts.set('note/ann/new', { body: 'Unfinished note' });
   await press('Log out');
   await sees(/^Your team cannot see 1 unsaved draft/);
+});
+
+test('a draft listed from the Log out dialog opens its form with its text', async () => {
+  const { workspace } = await open('dashboard');
+  workspace.drafts.set('note/ann/new', { body: 'Unfinished note' });
+  for (const name of ['Log out', 'See drafts', /^Case note/]) await press(name);
+  expect(await screen.findByDisplayValue('Unfinished note')).toBeOnTheScreen();
 });
 
 test('Log out does not claim that all is sent while an action has no answer', async () => {

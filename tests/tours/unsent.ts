@@ -56,8 +56,14 @@ export const tour: Tour = {
     await button(page, 'Discard').first().click();
     await see(page, 'discard');
 
-    await page.goto('/dashboard');
+    await page.goto('/note-form?clientId=rosa');
+    await field(page, 'Note').fill('Asked about the clinic');
+    await button(page, 'Back').click();
+    await openTab(page, 'Dashboard');
     await button(page, 'Log out').click();
     await see(page, 'log-out');
+    await button(page, 'See unsent work').click();
+    await shown(page, 'Drafts, not saved yet').waitFor();
+    await see(page, 'drafts');
   },
 };
