@@ -8,7 +8,7 @@ export interface Toast {
   action?: { label: string; onPress(): void };
 }
 
-export const ToastContext = createContext<(toast: Toast) => void>(noop);
+export const ToastContext = createContext<(toast: Toast | null) => void>(noop);
 
-/** Shows a passing message above every screen. A new one replaces the last. */
+/** Shows a passing message above every screen. A new one replaces the last, and null dismisses it. */
 export const useToast = () => useContext(ToastContext);

@@ -47,17 +47,17 @@ export function EndingNext() {
   return (
     <>
       {stays.length > 0 && (
-        <Shelf>
-          <Stack style={styles.heading}>
-            <Section title={'Your\nplacements'} />
-          </Stack>
-          {endingFirst(stays)
-            .slice(0, count)
-            .map((stay) => (
-              <StayCard key={stay.id} {...stay} onPress={() => setOpenId(stay.id)} />
-            ))}
-          {stays.length > count && <Button variant="plain" label="Show more" onPress={() => setCount(count * 2)} />}
-        </Shelf>
+        <Stack gap="small">
+          <Section title="Your placements" aside={stays.length} />
+          <Shelf>
+            {endingFirst(stays)
+              .slice(0, count)
+              .map((stay) => (
+                <StayCard key={stay.id} {...stay} onPress={() => setOpenId(stay.id)} />
+              ))}
+            {stays.length > count && <Button variant="plain" label="Show more" onPress={() => setCount(count * 2)} />}
+          </Shelf>
+        </Stack>
       )}
       {openId && <ReservationSheet reservationId={openId} onClose={() => setOpenId(null)} />}
     </>
@@ -65,7 +65,6 @@ export function EndingNext() {
 }
 
 const styles = StyleSheet.create({
-  heading: { justifyContent: 'center', paddingRight: SPACE.hair, paddingBottom: SPACE.small },
   card: {
     maxWidth: 260,
     paddingVertical: SPACE.small,

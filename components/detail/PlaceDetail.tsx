@@ -8,7 +8,6 @@ import { Rows } from '@/components/ui/Rows';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { KIND_LOOKS } from '@/constants/icons';
-import { SPACE } from '@/constants/theme';
 import { useWorkspace } from '@/context/session';
 import { dotted } from '@/domain/format';
 import { useFormat } from '@/hooks/use-format';
@@ -48,15 +47,15 @@ export function PlaceDetail({ record, when, buttons, fact, footer, children }: P
       subtitle={dotted(label, status ?? `${news.verb} ${format.ago(news.at)}`)}
       footer={footer}
       actions={
-        <Inline gap="none" style={{ marginRight: -SPACE.medium }}>
+        <Inline>
           {position && (
-            <IconButton icon="map-marker-radius-outline" label="Show on map" colour="primary" onPress={showOnMap} />
+            <IconButton variant="outlined" icon="map-marker-radius-outline" label="Show on map" onPress={showOnMap} />
           )}
           {isMine && (
             <IconButton
-              icon="pencil-outline"
+              variant="outlined"
+              icon="pencil"
               label={`Edit ${label.toLowerCase()}`}
-              colour="primary"
               onPress={() => go.to(FORM_OF[kind], { id })}
             />
           )}

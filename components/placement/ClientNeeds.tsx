@@ -58,8 +58,10 @@ export function ClientNeeds({ client }: { client: Client }) {
         style={{ borderRadius: RADIUS.control }}
       >
         <Inline gap="hair">
-          <NeedBadges needs={client.needs} />
-          {noted ? <Icon name="pencil-outline" size={18} colour="muted" /> : <Badge icon="plus" label="Add needs" />}
+          <NeedBadges needs={client.needs}>
+            <Icon name="pencil-outline" size={18} colour="muted" />
+          </NeedBadges>
+          {client.needs.length === 0 && <Badge icon="plus" label="Add needs" />}
         </Inline>
       </Touchable>
       {editing && (

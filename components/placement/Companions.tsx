@@ -30,7 +30,7 @@ export function Companions({ client, companions, onChange }: Props) {
   return (
     <Stack gap="small">
       <Inline wrap style={{ rowGap: 0 }}>
-        <Stack fill style={{ minWidth: 190 }}>
+        <Stack style={{ flexGrow: 1, flexShrink: 1 }}>
           <ClientNeeds client={client} />
         </Stack>
         {onChange && ids.length + 1 < LIMITS.partySize && (

@@ -29,7 +29,7 @@ function stepsOf(reservation: Reservation, item: InventoryItem, reading: Reading
   return [
     step(wasRequested ? 'Requested' : movedFromId ? 'Moved' : 'Assigned', createdAt),
     step('Confirmed', confirmed ? (decidedAt ?? createdAt) : null),
-    { ...step(late ? 'Overdue' : 'Arrived', arrivedAt, expected), late },
+    { ...step(late ? 'Overdue' : 'Arrived', arrivedAt, late ? `due ${expected}` : expected), late },
   ];
 }
 

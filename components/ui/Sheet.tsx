@@ -1,10 +1,11 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE, SPRING, tint } from '@/constants/theme';
 import { InSheetContext } from '@/context/in-sheet';
+import { useToast } from '@/context/toast';
 import { useBackKey } from '@/hooks/use-back-key';
 import { useBottomEdge } from '@/hooks/use-bottom-clearance';
 import { usePalette } from '@/hooks/use-palette';
@@ -40,6 +41,9 @@ export function Sheet({ title, subtitle, onClose, children }: Props) {
   const paddingBottom = useBottomEdge() + SPACE.small;
   useBackKey(onClose);
   useGuardOnClose();
+  // A toast from the previous action would cover the sheet's fields.
+  const setToast = useToast();
+  useEffect(() => setToast(null), [setToast]);
   return (
     <Portal>
       <Pressable
