@@ -3,7 +3,7 @@ import { MINUTE } from '@/domain/local-time';
 import type { ArrivalState } from '@/domain/placement/arrival';
 import type { Verdict } from '@/domain/placement/fit';
 import type { Need } from '@/domain/records/people';
-import type { InventoryItem, ReservationState } from '@/domain/records/shelter';
+import type { InventoryItem, ReleaseReason, ReservationState } from '@/domain/records/shelter';
 import type { Look } from './icons';
 import type { Tone } from './theme';
 
@@ -14,6 +14,13 @@ export const STATE_LOOKS: Record<ReservationState, Look> = {
   cancelled: { label: 'Cancelled', icon: 'cancel', tone: 'muted' },
   expired: { label: 'Expired', icon: 'history', tone: 'muted' },
 };
+
+const MOVED_LOOK: Look = { label: 'Moved', icon: 'swap-horizontal', tone: 'muted' };
+
+/** A moved stay is stored as `cancelled` with `releaseReason` "moved". */
+export function getStateLook(state: ReservationState, releaseReason: ReleaseReason | null) {
+  return releaseReason === 'moved' ? MOVED_LOOK : STATE_LOOKS[state];
+}
 
 export const STALE_LOOK: Look = { label: 'Stale', icon: 'clock-alert-outline', tone: 'waiting' };
 

@@ -16,9 +16,10 @@ import { searchItems } from '@/domain/inventory/overview';
 import { partyName } from '@/domain/placement/action-words';
 import { keptWords, standingWords, tonightWords } from '@/domain/placement/stay-words';
 import { useUnconfirmed } from '@/hooks/placement/use-attempts';
+import { useEditedParty } from '@/hooks/placement/use-edited-party';
 import { useEditedPlacement } from '@/hooks/placement/use-edited-placement';
 import { useOffers } from '@/hooks/placement/use-offers';
-import { useClients, useCompanionIds } from '@/hooks/placement/use-party';
+import { useClients } from '@/hooks/placement/use-party';
 import { usePlacing } from '@/hooks/placement/use-placing';
 import { useReading } from '@/hooks/placement/use-reading';
 import { useMirror } from '@/hooks/use-mirror';
@@ -26,18 +27,16 @@ import { usePosition } from '@/hooks/use-position';
 
 const NO_MATCH = { icon: 'magnify', title: 'No shelter matches', message: 'Try part of its name or street.' } as const;
 const NONE = { icon: 'bed', title: 'No shelters yet', message: 'A coordinator adds them on the Dashboard.' } as const;
-const STALE_MESSAGE = 'This placement has just changed';
 
 export function PlaceClientScreen({ route: { params } }: ScreenProps<'PlaceClient'>) {
   const { clientId, reservationId } = params;
   const reading = useReading();
   const source = useMirror('inventory');
   const { here } = usePosition();
-  const { open, edited, isStale, source: placementSource } = useEditedPlacement(clientId, reservationId);
+  const { open, edited, staleMessage, source: placementSource } = useEditedPlacement(clientId, reservationId);
   const [pickedIds, setPickedIds] = useState<string[]>([]);
-  const [wholeParty, setWholeParty] = useState(true);
-  const bookedCompanionIds = useCompanionIds(edited?.reservation);
-  const party = useClients([clientId, ...pickedIds, ...(wholeParty ? bookedCompanionIds : [])]);
+  const editedParty = useEditedParty(edited?.reservation);
+  const party = useClients([clientId, ...pickedIds, ...editedParty.includedClientIds]);
   const [client, ...companions] = party;
   // A worker stands beside the client. A coordinator who changes a placement is usually at a desk.
   const { offers, waiting } = useOffers(party, (edited ? client?.lastSeen : here) ?? client?.lastSeen ?? here);
@@ -46,8 +45,10 @@ export function PlaceClientScreen({ route: { params } }: ScreenProps<'PlaceClien
   const [typed, setTyped] = useState('');
   const sought = useDeferredValue(typed);
   if (client?.id !== clientId) return <MissingRecord kind="clients" />;
-  if (isStale && !busyId)
-    return <Unavailable title={partyName([client])} reason={STALE_MESSAGE} source={placementSource} />;
+  if (staleMessage && !busyId)
+    return (
+      <Unavailable title={partyName([client])} icon="swap-horizontal" reason={staleMessage} source={placementSource} />
+    );
   const isMove = edited?.reservation.state === 'confirmed';
   const needsBed = edited?.item.kind === 'shelter_bed';
   const others = offers.filter(({ item }) => item.id !== edited?.item.id && (!needsBed || item.kind === 'shelter_bed'));
@@ -82,8 +83,16 @@ export function PlaceClientScreen({ route: { params } }: ScreenProps<'PlaceClien
               />
             )}
             <Companions client={client} companions={companions} onChange={edited ? undefined : setPickedIds} />
-            {isMove && bookedCompanionIds.length > 0 && (
-              <PartyScopePicker wholeParty={wholeParty} onChange={setWholeParty} />
+            {isMove && editedParty.hasCompanions && (
+              <PartyScopePicker
+                hint={
+                  editedParty.arrivedClients.length > 0
+                    ? `Already arrived: ${partyName(editedParty.arrivedClients)}`
+                    : undefined
+                }
+                wholeParty={editedParty.wholeParty}
+                onChange={editedParty.setWholeParty}
+              />
             )}
             {(others.length > SHORT_LIST || typed !== '') && (
               <SearchBox label="Search shelters" value={typed} onChange={setTyped} />

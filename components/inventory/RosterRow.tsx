@@ -37,6 +37,7 @@ function DueRow({ id, name, reservation, item, arrival, withShelter, moved, onOp
     >
       <Inline wrap style={{ rowGap: 2 }}>
         <Badge label={label} tone={tone} />
+        {!item.reservable && <Badge label="Shelter retired" tone="muted" />}
         <Text variant="secondary">Due {expectedWords(reservation, item, reading)}</Text>
       </Inline>
       {refusal && (

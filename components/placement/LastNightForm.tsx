@@ -10,20 +10,23 @@ import { day } from '@/domain/records/fields';
 import type { InventoryItem, Reservation } from '@/domain/records/shelter';
 import { bookingNight } from '@/domain/stays';
 import { useReading } from '@/hooks/placement/use-reading';
+import { PartyScopePicker } from './PartyScopePicker';
 
 const USUAL_NIGHTS = [1, 3, 7, 30];
 
 interface Props {
   stay: Reservation;
   item: InventoryItem;
+  inParty: boolean;
   busy: boolean;
-  onSave(endDate: string): void;
+  onSave(endDate: string, wholeParty: boolean): void;
 }
 
-export function LastNightForm({ stay, item, busy, onSave }: Props) {
+export function LastNightForm({ stay, item, inParty, busy, onSave }: Props) {
   const { now, timezone, format } = useReading();
   const tonight = laterOf(bookingNight(item.checkOut, now, timezone), stay.startDate);
   const [endDate, setEndDate] = useState(laterOf(stay.endDate, tonight));
+  const [wholeParty, setWholeParty] = useState(false);
   const lengths = USUAL_NIGHTS.map((count) => ({ label: counted(count, 'night'), value: addDays(tonight, count - 1) }));
   return (
     <>
@@ -37,7 +40,8 @@ export function LastNightForm({ stay, item, busy, onSave }: Props) {
         value={endDate}
         onChange={(date) => day.safeParse(date).success && setEndDate(date)}
       />
-      <Button label="Save last night" busy={busy} onPress={() => onSave(endDate)} />
+      {inParty && <PartyScopePicker wholeParty={wholeParty} onChange={setWholeParty} />}
+      <Button label="Save last night" busy={busy} onPress={() => onSave(endDate, inParty && wholeParty)} />
     </>
   );
 }

@@ -25,10 +25,14 @@ export function LateOutcome({ attempt, outcome, ...queueProps }: Props) {
   const reservation = status === 'live' ? records[0] : undefined;
   const currentState = reservation && item && stateNow(reservation, item.checkOut, now, timezone);
   const action = describeAction(attempt.name, client, item);
-  const content =
+  const { state, ...text } =
     'refusal' in outcome
-      ? { ...STATE_LOOKS.declined, title: 'That did not go through', detail: `${action}. ${outcome.refusal.message}.` }
-      : { ...(currentState && STATE_LOOKS[currentState]), ...describeLateResult(action, result?.state, currentState) };
+      ? {
+          state: 'declined' as const,
+          title: 'That did not go through',
+          detail: `${action}. ${outcome.refusal.message}.`,
+        }
+      : describeLateResult(action, result?.state, currentState);
 
   function openRecord() {
     if (client) navigation.to('Client', { id: client.id, tab: 'placements' });
@@ -36,5 +40,5 @@ export function LateOutcome({ attempt, outcome, ...queueProps }: Props) {
   }
 
   const onOpen = client || item ? openRecord : undefined;
-  return <NewsDock icon="information-outline" tone="primary" {...content} {...queueProps} onOpen={onOpen} />;
+  return <NewsDock {...STATE_LOOKS[state]} {...text} {...queueProps} onOpen={onOpen} />;
 }

@@ -6,10 +6,11 @@ const OPTIONS = [
 ];
 
 interface Props {
+  hint?: string;
   wholeParty: boolean;
   onChange(wholeParty: boolean): void;
 }
 
-export function PartyScopePicker({ wholeParty, onChange }: Props) {
-  return <ChooseOne label="For whom" options={OPTIONS} value={wholeParty} onChange={onChange} />;
+export function PartyScopePicker({ hint, wholeParty, onChange }: Props) {
+  return <ChooseOne label="For whom" hint={hint} options={OPTIONS} value={wholeParty} onChange={onChange} />;
 }

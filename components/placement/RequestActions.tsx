@@ -52,7 +52,7 @@ export function RequestActions({ reservation, item, onLeave, disabled }: Actions
               icon="check"
               variant={hasRoom ? 'filled' : 'outlined'}
               busy={busy === 'approveReservation'}
-              disabled={disabled}
+              disabled={disabled || !item.reservable}
               onPress={approve}
             />
             <Button label="Decline" variant="outlined" onPress={() => setDeclining(true)} />

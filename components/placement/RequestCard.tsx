@@ -13,7 +13,7 @@ import { describeReservation } from '@/domain/placement/stay-words';
 import { clientName } from '@/domain/records/people';
 import type { Reservation } from '@/domain/records/shelter';
 import { isStale } from '@/domain/stays';
-import { useClients, useCompanionIds } from '@/hooks/placement/use-party';
+import { useClients, useCompanions } from '@/hooks/placement/use-party';
 import { useReading } from '@/hooks/placement/use-reading';
 import { useGo } from '@/hooks/use-go';
 import { usePalette } from '@/hooks/use-palette';
@@ -33,7 +33,7 @@ export function RequestCard({ request, moved }: { request: Reservation; moved: b
   const inset = { backgroundColor: usePalette().page, borderRadius: RADIUS.control, padding: SPACE.medium };
   const requester = useStaffName(request.requestedBy);
   const item = useRecord('inventory', request.inventoryId);
-  const companionIds = useCompanionIds(request);
+  const companionIds = useCompanions(request).map(({ clientId }) => clientId);
   const party = useClients([request.clientId, ...companionIds]);
   if (!item) return null;
   const [client] = party;

@@ -4,11 +4,13 @@ import { IconSquare } from '@/components/ui/IconSquare';
 import { Inline, Stack } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { ITEM_LOOKS, STALE_LOOK, STATE_LOOKS } from '@/constants/placement';
+import { getStateLook, ITEM_LOOKS, STALE_LOOK } from '@/constants/placement';
 import { describeReservation } from '@/domain/placement/stay-words';
 import { isOpenState, isStale, stateNow } from '@/domain/stays';
+import { usePartySubscription } from '@/hooks/placement/use-party';
 import { useReading } from '@/hooks/placement/use-reading';
 import { useGo } from '@/hooks/use-go';
+import { CachedStayNotice } from './CachedStayNotice';
 import { CardHead } from './CardHead';
 import { RequestActions, type ActionsProps } from './RequestActions';
 import { ReservationOrigin } from './ReservationOrigin';
@@ -20,6 +22,7 @@ export function ReservationCard(props: ActionsProps) {
   const { reservation, item, onLeave } = props;
   const go = useGo();
   const reading = useReading();
+  usePartySubscription(reservation.partyIds);
   const state = stateNow(reservation, item.checkOut, reading.now, reading.timezone);
   const isBlockedByRetirement = !item.reservable && isOpenState(reservation.state) && state !== 'confirmed';
 
@@ -35,7 +38,7 @@ export function ReservationCard(props: ActionsProps) {
         <Stack fill style={{ gap: 2 }}>
           <Inline wrap style={{ justifyContent: 'space-between', rowGap: 2 }}>
             <Text variant="section">{item.name}</Text>
-            <Badge {...STATE_LOOKS[state]} />
+            <Badge {...getStateLook(state, reservation.releaseReason)} />
           </Inline>
           <Text variant="secondary">{describeReservation(reservation, item, reading)}</Text>
         </Stack>
@@ -47,6 +50,14 @@ export function ReservationCard(props: ActionsProps) {
       {isBlockedByRetirement && (
         <Notice tone="waiting" title="No longer taking reservations" detail="Another place is needed." />
       )}
+      {state === 'confirmed' && !item.reservable && !reservation.arrivedAt && (
+        <Notice
+          tone="waiting"
+          title="No longer taking reservations"
+          detail="This stay still stands. Call before you go."
+        />
+      )}
+      {state === 'confirmed' && <CachedStayNotice stay={reservation} />}
       {item.kind === 'other' && state === 'confirmed' && (
         <Text variant="secondary" centred>
           A client holds one place at a time. For a bed, a coordinator can move this one.

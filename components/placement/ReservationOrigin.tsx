@@ -1,7 +1,8 @@
 import { Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
-import { counted } from '@/domain/format';
+import { partyName } from '@/domain/placement/action-words';
+import { useClients, useCompanions } from '@/hooks/placement/use-party';
 import { usePalette } from '@/hooks/use-palette';
 import { useRecord, useStaffName } from '@/hooks/use-records';
 import { CallButton } from './CallButton';
@@ -10,15 +11,16 @@ import type { ActionsProps } from './RequestActions';
 
 /** Who arranged a reservation, and the ways to reach its shelter. */
 export function ReservationOrigin({ reservation, item, onLeave }: ActionsProps) {
-  const { state, wasRequested, movedFromId, decidedBy, partyIds } = reservation;
+  const { state, wasRequested, movedFromId, decidedBy } = reservation;
   const requester = useStaffName(reservation.requestedBy);
   const decider = useStaffName(decidedBy);
   const asked = useRecord('inventory', reservation.askedInventoryId);
+  const companions = useClients(useCompanions(reservation).map(({ clientId }) => clientId));
   const decision = state === 'declined' ? 'Declined' : wasRequested ? 'Approved' : movedFromId ? 'Moved' : 'Assigned';
   const lines = [
     wasRequested && `Asked by ${requester}${asked ? ` for ${asked.name}` : ''}`,
     decidedBy && `${decision} by ${decider}`,
-    partyIds.length > 1 && `Booked with ${counted(partyIds.length - 1, 'other')}`,
+    companions.length > 0 && `Booked with ${partyName(companions)}`,
   ];
   return (
     <Inline style={{ borderTopWidth: 1, borderColor: usePalette().line, paddingTop: SPACE.medium }}>

@@ -2,7 +2,7 @@ import { upperFirst } from 'es-toolkit';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { KIND_LOOKS, type Look } from '@/constants/icons';
-import { ARRIVAL_LOOKS, ITEM_LOOKS, STALE_LOOK, STATE_LOOKS } from '@/constants/placement';
+import { ARRIVAL_LOOKS, getStateLook, ITEM_LOOKS, STALE_LOOK, STATE_LOOKS } from '@/constants/placement';
 import { arrivalState } from '@/domain/placement/arrival';
 import { describeReservation, expectedWords, untilWords, type Reading } from '@/domain/placement/stay-words';
 import { clientName } from '@/domain/records/people';
@@ -15,7 +15,7 @@ function summarise(reservation: Reservation, item: InventoryItem, reading: Readi
   const { now, timezone, format } = reading;
   const state = stateNow(reservation, item.checkOut, now, timezone);
   if (state !== 'confirmed') {
-    const look = isStale(reservation, now) ? STALE_LOOK : STATE_LOOKS[state];
+    const look = isStale(reservation, now) ? STALE_LOOK : getStateLook(state, reservation.releaseReason);
     return [look, describeReservation(reservation, item, reading)];
   }
   const arrival = arrivalState(reservation, item, now, timezone);

@@ -5,6 +5,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { keptWords, previewExtension, unitOf } from '@/domain/placement/stay-words';
 import { hasLapsed } from '@/domain/stays';
+import { useCompanions } from '@/hooks/placement/use-party';
 import { useReading } from '@/hooks/placement/use-reading';
 import { useReservationActions } from '@/hooks/placement/use-reservation-actions';
 import { useAccount } from '@/hooks/use-account';
@@ -25,6 +26,7 @@ export function StayActions({ reservation: stay, item, onLeave }: ActionsProps) 
     stopAsking();
     onLeave?.();
   });
+  const inParty = useCompanions(stay).length > 0;
   const live = !hasLapsed(stay.endDate, item.checkOut, reading.now, reading.timezone);
   const release = `Release ${unitOf(item)}`;
   const notices = (
@@ -59,6 +61,7 @@ export function StayActions({ reservation: stay, item, onLeave }: ActionsProps) 
       </ButtonRow>
       <Text variant="secondary" centred>
         {previewExtension(stay, item, reading)}
+        {inParty && ` It is for ${who} only.`}
       </Text>
       {(user.canAssign || (live && stay.arrivedAt !== null)) && (
         <ButtonRow>
@@ -77,9 +80,9 @@ export function StayActions({ reservation: stay, item, onLeave }: ActionsProps) 
         >
           {notices}
           {asking === 'release' ? (
-            <ReleaseForm inParty={stay.partyIds.length > 0} busy={Boolean(busy)} onRelease={acts.release} />
+            <ReleaseForm inParty={inParty} busy={Boolean(busy)} onRelease={acts.release} />
           ) : (
-            <LastNightForm stay={stay} item={item} busy={Boolean(busy)} onSave={acts.setLastNight} />
+            <LastNightForm stay={stay} item={item} inParty={inParty} busy={Boolean(busy)} onSave={acts.setLastNight} />
           )}
         </Sheet>
       )}

@@ -23,21 +23,26 @@ export const describeAction = (name: ActionName, client: Client | undefined, ite
   DOING[name](client ? shortName(client) : 'a client', item?.name ?? 'a shelter');
 
 const STATE_CHANGE_TEXT = {
+  requested: 'been sent',
   confirmed: 'been approved',
   declined: 'been declined',
   cancelled: 'been cancelled',
+  moved: 'been moved',
   expired: 'ended',
 };
+
+export function describeStateChange(previousState: ReservationState, currentState: ReservationState | 'moved') {
+  return `The ${previousState === 'requested' ? 'request' : 'stay'} has ${STATE_CHANGE_TEXT[currentState]}`;
+}
 
 /** `resultState` is the reservation's state in the action's result, and `currentState` its live state if known. */
 export function describeLateResult(action: string, resultState?: ReservationState, currentState = resultState) {
   if (currentState === 'requested')
-    return { title: 'The request was sent', detail: `${action} worked. Nothing is held yet.` };
-  if (!currentState || currentState === resultState) return { title: 'That went through', detail: `${action} worked.` };
-  return {
-    title: `The ${resultState === 'requested' ? 'request' : 'stay'} has ${STATE_CHANGE_TEXT[currentState]}`,
-    detail: `${action} went through before that.`,
-  };
+    return { state: currentState, title: 'The request was sent', detail: `${action} worked. Nothing is held yet.` };
+  if (!resultState || !currentState || currentState === resultState)
+    return { state: 'confirmed' as const, title: 'That went through', detail: `${action} worked.` };
+  const title = describeStateChange(resultState, currentState);
+  return { state: currentState, title, detail: `${action} went through before that.` };
 }
 
 /** "Rosa", "June and Earl", "Fatima and 3 others". */

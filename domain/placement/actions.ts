@@ -28,7 +28,7 @@ export const ACTIONS = {
   releaseReservation: partyActionInput.extend({ reason: z.enum(RELEASE_REASONS).default('left') }),
   markArrival: onReservation.extend({ arrived: z.boolean().default(true) }),
   moveReservation: partyActionInput.extend({ inventoryId: id }),
-  setLastNight: onReservation.extend({ endDate: day }),
+  setLastNight: partyActionInput.extend({ endDate: day }),
   /** `rev` is the revision that the editor opened, or null to add an item under a new id. */
   saveInventory: z.object({ inventoryId: id, rev: z.int().nullable(), fields: inventoryFields.partial() }),
   addCapacityChange: onCapacity,

@@ -47,7 +47,9 @@ export function describeAnswer(answer: Reservation, name: string, item: Inventor
     const detail = `${item.name}: ${RELEASE_WORDS[releaseReason]}`;
     return { state, title: `${name}’s ${unitOf(item)} was released`, detail };
   }
-  const title = movedFromId ? `${who} was moved` : `${askedInventoryId ? 'Approved elsewhere' : 'Approved'} for ${who}`;
+  const title = movedFromId
+    ? `${who} ${partyIds.length > 1 ? 'were' : 'was'} moved`
+    : `${askedInventoryId ? 'Approved elsewhere' : 'Approved'} for ${who}`;
   if (state === 'confirmed') {
     return { state, title, detail: `${item.name}, ${untilWords(answer.endDate, item, reading.format)}` };
   }

@@ -1,4 +1,3 @@
-import { uniqBy } from 'es-toolkit';
 import { planExtension } from '@/domain/inventory/capacity';
 import { LIMITS } from '@/domain/limits';
 import { daysBetween, laterOf } from '@/domain/local-time';
@@ -58,6 +57,12 @@ function partyOf(ledger: Ledger, reservation: Reservation) {
   return party.filter((other) => other.state === reservation.state && !isLapsed(ledger, other));
 }
 
+/** `stay` first, then the other live stays of its party if `wholeParty` is true. */
+function getStaysInScope(ledger: Ledger, stay: Reservation, wholeParty: boolean) {
+  const companions = wholeParty ? partyOf(ledger, stay).filter(({ id }) => id !== stay.id) : [];
+  return [stay, ...companions];
+}
+
 export const RESERVATION_RULES: Rules<Exclude<ActionName, 'saveInventory' | `${string}CapacityChange`>> = {
   assignReservation: (ledger, input, act) => ({
     verb: 'assigned placement',
@@ -106,8 +111,8 @@ export const RESERVATION_RULES: Rules<Exclude<ActionName, 'saveInventory' | `${s
     if (!canAssign && stay.requestedBy !== userId) {
       refuse('not-allowed', 'Only a coordinator or the person who asked for this bed can release it');
     }
-    const leaving = wholeParty ? partyOf(ledger, stay) : [stay];
-    close(ledger, leaving, { state: 'cancelled', releaseReason: reason, releasedBy: userId });
+    const stays = getStaysInScope(ledger, stay, wholeParty);
+    close(ledger, stays, { state: 'cancelled', releaseReason: reason, releasedBy: userId });
     return { verb: 'released bed', reservationId };
   },
 
@@ -122,7 +127,7 @@ export const RESERVATION_RULES: Rules<Exclude<ActionName, 'saveInventory' | `${s
     const item = admittingItem(ledger, inventoryId);
     if (item.id === stay.inventoryId) refuse('invalid', `This stay is already at ${item.name}`);
     const tonight = forTonight(ledger, item);
-    const stays = uniqBy([stay, ...(wholeParty ? partyOf(ledger, stay) : [])], ({ id }) => id);
+    const stays = getStaysInScope(ledger, stay, wholeParty);
     const partyIds = getPartyIds(act, stays.length);
     requireUnits(ledger, item.id, stays.length);
     close(ledger, stays, { state: 'cancelled', releaseReason: 'moved' });
@@ -135,15 +140,18 @@ export const RESERVATION_RULES: Rules<Exclude<ActionName, 'saveInventory' | `${s
     return { verb: 'moved client', reservationId: act.actionId };
   },
 
-  setLastNight(ledger, { reservationId, endDate }) {
+  setLastNight(ledger, { reservationId, endDate, wholeParty }) {
     const stay = getExtendableStay(ledger, reservationId);
     const item = itemOf(ledger, stay.inventoryId);
     const nights = daysBetween(laterOf(tonightAt(ledger, item), stay.startDate), endDate) + 1;
     if (nights < 1) refuse('invalid', 'That night has passed. Choose tonight or later');
     if (nights > LIMITS.stayNights)
       refuse('invalid', `A bed can be held for at most ${LIMITS.stayNights} nights ahead`);
-    requireNights(ledger, item, stay.endDate, endDate);
-    amend(ledger, stay, { endDate });
+    for (const member of getStaysInScope(ledger, stay, wholeParty)) {
+      // `amend` changes the item's counts, so the item is read again for each member.
+      requireNights(ledger, itemOf(ledger, item.id), member.endDate, endDate);
+      amend(ledger, member, { endDate });
+    }
     return { verb: 'set last night', reservationId };
   },
 };

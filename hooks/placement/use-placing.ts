@@ -4,7 +4,7 @@ import { partyName } from '@/domain/placement/action-words';
 import type { Offer } from '@/domain/placement/offers';
 import { untilWords } from '@/domain/placement/stay-words';
 import type { Client } from '@/domain/records/people';
-import type { Reservation } from '@/domain/records/shelter';
+import type { Reservation, ReservationState } from '@/domain/records/shelter';
 import { useAccount } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 import { useGo } from '@/hooks/use-go';
@@ -43,18 +43,22 @@ export function usePlacing(clientId: string, party: readonly Client[], changing:
     if (undone) toast({ message: wasRequest ? 'Request cancelled' : 'Placement undone' });
   }
 
+  function getSuccessMessage({ item }: Offer, state: ReservationState | undefined, endDate: string) {
+    const names = partyName(party);
+    if (state === 'requested') return `Asked for ${item.name} for ${names}`;
+    // Each moved stay keeps its own `endDate`, so one date would be wrong for some of the party.
+    if (changing?.state === 'confirmed' && party.length > 1) return `${names} moved to ${item.name}`;
+    return `${names}: ${item.name}, ${untilWords(endDate, item, format)}`;
+  }
+
   async function choose(offer: Offer) {
     if (busy) return;
     setChosenId(offer.id);
     const { reservationId, state, endDate } = (await send(offer)) ?? {};
     if (!reservationId || !endDate) return;
-    const [who, where] = [partyName(party), offer.item.name];
     successHaptic();
     toast({
-      message:
-        state === 'requested'
-          ? `Asked for ${where} for ${who}`
-          : `${who}: ${where}, ${untilWords(endDate, offer.item, format)}`,
+      message: getSuccessMessage(offer, state, endDate),
       action: changing ? undefined : { label: 'Undo', onPress: () => undo(reservationId, state === 'requested') },
     });
     if (!isShowing()) return;

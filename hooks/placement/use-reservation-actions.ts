@@ -7,15 +7,15 @@ import type { InventoryItem, ReleaseReason, Reservation } from '@/domain/records
 import { useFormat } from '@/hooks/use-format';
 import { successHaptic } from '@/services/haptics';
 import { useAction } from './use-action';
-import { useClients, useCompanionIds } from './use-party';
+import { useClients, useCompanions } from './use-party';
 
 /** Everything that can be done to one request or stay. Each resolves with whether it was done. */
 export function useReservationActions(reservation: Reservation, item: InventoryItem, onDone?: () => void) {
   const { act, busy, refusal } = useAction();
   const toast = useToast();
   const format = useFormat();
-  const companionIds = useCompanionIds(reservation.state === 'requested' ? reservation : undefined);
-  const who = partyName(useClients([reservation.clientId, ...companionIds]));
+  const companions = useCompanions(reservation.state === 'requested' ? reservation : undefined);
+  const who = partyName(useClients([reservation, ...companions].map(({ clientId }) => clientId)));
   const reservationId = reservation.id;
   const until = ({ endDate = reservation.endDate }: ActionResult) => untilWords(endDate, item, format);
 
@@ -60,7 +60,10 @@ export function useReservationActions(reservation: Reservation, item: InventoryI
         act('releaseReservation', { reservationId, reason, wholeParty }),
         () => `${upperFirst(unitOf(item))}${wholeParty ? 's' : ''} released`,
       ),
-    setLastNight: (endDate: string) =>
-      tell(act('setLastNight', { reservationId, endDate }), (result) => `Now held ${until(result)}`),
+    setLastNight: (endDate: string, wholeParty: boolean) =>
+      tell(
+        act('setLastNight', { reservationId, endDate, wholeParty }),
+        (result) => `Now held ${until(result)}${wholeParty ? ' for everyone' : ''}`,
+      ),
   };
 }

@@ -33,7 +33,7 @@ test('Place elsewhere offers no action after its request is cancelled', async ()
   await expectText('Place Ann and Bob');
   region.act(worker, new Date(), 'cancelReservation', { reservationId: RESERVATION_ID });
   await sync();
-  await expectText('This placement has just changed');
+  await expectText('The request has been cancelled');
   expect(screen.queryByRole('button', { name: /Assign|Place/ })).toBeNull();
 });
 
@@ -44,16 +44,52 @@ test('Move from a bed lists no item of kind other', async () => {
 });
 
 test.each([
-  ['Everyone placed together', ['ann', 'bob']],
-  ['This person', ['ann']],
-])('Move with "%s" selected moves %j', async (option, expectedClientIds) => {
+  ['Everyone placed together', ['ann', 'bob'], 'Ann and Bob moved to Annex'],
+  ['This person', ['ann'], /^Ann: Annex, until/],
+])('Move with "%s" selected moves %j', async (option, expectedClientIds, expectedToast) => {
   const { region } = await openPlacementEditor(coordinator, 'assignReservation');
   await expectText('Move Ann and Bob');
   await fireEventAsync.press(screen.getByRole('radio', { name: option }));
   await fireEventAsync.press(screen.getByRole('button', { name: 'Move here' }));
-  await expectText(/: Annex, until/);
+  await expectText(expectedToast);
   const annexReservations = region.all('reservations').filter(({ inventoryId }) => inventoryId === 'annex');
   expect(annexReservations.map(({ clientId }) => clientId)).toEqual(expectedClientIds);
+});
+
+/** Assigns the couple, runs `action` on Ann's reservation, then opens the route `at` as the coordinator. */
+function openAfterAction(at, action, input = {}) {
+  const region = createRegion();
+  region.act(coordinator, new Date(), 'assignReservation', COUPLE, RESERVATION_ID);
+  region.act(coordinator, new Date(), action, { reservationId: RESERVATION_ID, ...input });
+  return openApp({ at, login: coordinator, region });
+}
+
+test('Move defaults to one person if only the companion has arrived', async () => {
+  await openAfterAction(`place/bob?reservationId=${RESERVATION_ID}-1`, 'markArrival');
+  await expectText('Already arrived: Ann');
+  expect(screen.getByRole('radio', { name: 'This person' })).toBeChecked();
+});
+
+test('a stay names its companion', async () => {
+  await openAfterAction('client/bob', 'markArrival');
+  await expectText(/Booked with Ann/);
+});
+
+test('a stay omits a companion who was moved separately', async () => {
+  await openAfterAction('client/bob', 'moveReservation', { inventoryId: 'annex' });
+  await expectText(/^Assigned by/);
+  expect(screen.queryByText(/Booked with/)).toBeNull();
+});
+
+test('a stay at a retired shelter shows a notice before arrival', async () => {
+  await openAfterAction('client/bob', 'saveInventory', { inventoryId: 'hall', rev: 0, fields: { reservable: false } });
+  await expectText('This stay still stands. Call before you go.');
+});
+
+test('the Retire dialog counts the stays', async () => {
+  await openAfterAction('inventory-form?id=hall', 'markArrival');
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Retire' }));
+  await expectText('2 placed there');
 });
 
 describe('a requestReservation result that arrives after the timeout', () => {

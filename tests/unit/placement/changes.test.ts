@@ -145,3 +145,24 @@ describe.each(['extendReservation', 'setLastNight'])('%s at a retired shelter', 
     expect(refusal(() => act('Tue 11:05', action, input)).reason).toBe('not-reservable');
   });
 });
+
+describe('setLastNight with wholeParty', () => {
+  const input = { endDate: dateOf('Wed'), wholeParty: true };
+
+  test('sets endDate on each member', () => {
+    const { act, assign, read } = openDesk();
+    const stay = assign(EVENING, 'a', { companionIds: ['b'] });
+    act(EVENING, 'setLastNight', { ...stay, ...input });
+    const endDates = read(stay).partyIds.map((reservationId) => read({ reservationId }).endDate);
+    expect(endDates).toEqual([input.endDate, input.endDate]);
+  });
+
+  test('is refused if an added night has capacity for only one member', () => {
+    const { act, assign, refusal } = openDesk();
+    const stay = assign(EVENING, 'a', { companionIds: ['b'] });
+    act(EVENING, 'addCapacityChange', change('Wed', 'Wed', -1));
+    expect(refusal(() => act(EVENING, 'setLastNight', { ...stay, ...input }))).toMatchObject({
+      fullNight: dateOf('Wed'),
+    });
+  });
+});
